@@ -1,1 +1,3 @@
-export {};
+export * from './announcements';
+export * from './inbox';
+export * from './pushes';
