@@ -1,1 +1,6 @@
-export {};
+export * from './card';
+export * from './cardPages';
+export * from './donating';
+export * from './donation';
+export * from './operator';
+export * from './states';
