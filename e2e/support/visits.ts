@@ -1,0 +1,25 @@
+import type { Donor, Operator } from './api';
+import type { Site, Visit } from './site';
+
+export const phone = { width: 390, height: 844 };
+export const smallPhone = { width: 320, height: 568 };
+export const desk = { width: 1280, height: 800 };
+
+export type AppVisit = Visit & { donor?: Pick<Donor, 'session'> };
+export type ConsoleVisit = Visit & { operator?: Pick<Operator, 'session'> | null };
+
+export const visitApp = (site: Site, { donor, ...visit }: AppVisit) =>
+  site.open('/app/', donor ? { 'localStorage/session': JSON.stringify(donor.session) } : {}, {
+    viewport: phone,
+    ...visit,
+  });
+
+export const visitConsole = (site: Site, { operator, ...visit }: ConsoleVisit) =>
+  site.open(
+    '/console/',
+    operator ? { 'sessionStorage/console.session': JSON.stringify(operator.session) } : {},
+    {
+      viewport: desk,
+      ...visit,
+    },
+  );
