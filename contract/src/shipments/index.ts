@@ -1,1 +1,3 @@
-export {};
+export * from './deliveries';
+export * from './parcel';
+export * from './vocabulary';
