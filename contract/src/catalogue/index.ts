@@ -1,1 +1,5 @@
+export * from './gifts';
+export * from './municipalities';
+export * from './pictures';
+export * from './search';
 export * from './shipping';
