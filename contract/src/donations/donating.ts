@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { endpoint, id, idParams, listOf, pageQuery, rule, wholeNumber } from '../core';
+import { acknowledgedWarnings } from '../deduction/warnings';
 import { cardFields, cardToken } from './card';
 import { MAX_DONATION_QUANTITY, donation, donationSummary } from './donation';
 
@@ -54,7 +55,11 @@ export const getDonation = endpoint({
 });
 
 export const paymentRequest = z
-  .object({ card: cardFields.optional(), token: cardToken.optional() })
+  .object({
+    card: cardFields.optional(),
+    token: cardToken.optional(),
+    acknowledgedWarnings: acknowledgedWarnings.optional(),
+  })
   .check(
     rule(
       ({ card, token }) => (card === undefined) !== (token === undefined),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addressFields } from '../accounts';
 import { id, prefecture, timestamp, yenSchema } from '../core';
+import { delivery } from '../shipments/parcel';
 import { refusalCodes } from './card';
 import { cancelReasons, donationState } from './states';
 
@@ -42,19 +43,26 @@ export const openPayment = z.discriminatedUnion('status', [
 ]);
 export type OpenPayment = z.output<typeof openPayment>;
 
-export const donation = donationSummary.extend({
-  addressId: id.nullable(),
-  /** As it was when the donation was made. Operators do not get it here. */
-  deliveryAddress: addressFields.nullable(),
+/** What an operator gets: no name, address or review. */
+export const operatorDonation = donationSummary.extend({
   paymentRef: z.string().nullable(),
+  refund: z.enum(['due', 'done']).nullable(),
+  timeline: delivery.shape.timeline,
+});
+export type OperatorDonation = z.output<typeof operatorDonation>;
+
+export const donation = operatorDonation.extend({
+  ...delivery.shape,
+  addressId: id.nullable(),
+  /** As it was when the donation was made; each parcel has its own from then on. */
+  deliveryAddress: addressFields,
   openPayment: openPayment.nullable(),
   /** Present while the state is `payment_failed`. */
   failureCode: z.enum(refusalCodes).optional(),
   failureReason: z.string().optional(),
-  refund: z.enum(['due', 'done']).nullable(),
   campaignEntryId: id.nullable(),
   /** Earned by this donation, less any reversal. */
   points: z.int(),
-  review: z.object({ id, stars: z.int(), text: z.string() }).nullable(),
+  reviewId: id.nullable(),
 });
 export type Donation = z.output<typeof donation>;

@@ -12,7 +12,7 @@ import {
   timestamp,
   yenSchema,
 } from '../core';
-import { donation, donationSummary } from './donation';
+import { donationSummary, operatorDonation } from './donation';
 import { donationState } from './states';
 
 /** Takes a receipt number as read over the phone or pasted: any case or width, with spaces or hyphens. */
@@ -36,7 +36,7 @@ export const operatorGetDonation = endpoint({
   access: 'operator',
   summary: 'Read a donation, without its addresses',
   params: idParams,
-  reply: donation,
+  reply: operatorDonation,
 });
 
 export const operatorCancelDonation = endpoint({
@@ -45,7 +45,7 @@ export const operatorCancelDonation = endpoint({
   access: 'operator',
   summary: 'Cancel a donation that has not shipped, with a refund',
   params: idParams,
-  reply: donation,
+  reply: operatorDonation,
 });
 
 /** Days in Japan, both included. */
