@@ -103,7 +103,8 @@ describe('each edge and one yen over it', () => {
 
 test('the adjustment credit tapers once taxable income passes 2,000,000', () => {
   const creditAt = (taxable) =>
-    atIncome(7_000_000, { dep19_22: 1, socialInsurance: 7_000_000 - 880_000 - taxable }).adjustmentCredit;
+    steps({ salary: 5_000_000, dep19_22: 1, socialInsurance: 3_560_000 - 880_000 - taxable })
+      .adjustmentCredit;
   expect([100_000, 2_000_000, 2_001_000, 2_180_000, 2_181_000].map(creditAt)).toEqual([
     5_000, 11_500, 11_450, 2_500, 2_500,
   ]);
