@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { municipality } from '../catalogue/municipalities';
 import { endpoint, timestamp } from '../core';
-import { donee } from './outsideDonations';
 import { routeFields } from './plans';
 import { donationYearQuery } from './years';
 
-const municipalityStanding = donee.extend({
+const municipalityStanding = municipality.extend({
   /** Here and elsewhere together. */
   amount: z.int(),
   /** The part that the donor entered from other portals. */

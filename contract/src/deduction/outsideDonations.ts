@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { municipality, municipalityCode } from '../catalogue/municipalities';
 import { day, emptyReply, endpoint, id, idParams, line, listOf, rule } from '../core';
 import { typedYen } from './amounts';
 import { MAX_SALARY } from './simulation';
@@ -6,17 +7,8 @@ import { donationYearQuery, FIRST_DONATION_YEAR } from './years';
 
 export const MAX_OUTSIDE_DONATIONS_PER_YEAR = 300;
 
-/** A municipality or prefecture that received a donation. */
-export const donee = z.object({ code: z.string(), name: z.string(), prefecture: z.string() });
-export type Donee = z.output<typeof donee>;
-
 export const outsideDonationFields = z.object({
-  municipalityCode: z.string().check(
-    rule((code) => /^\d{6}$/.test(code), {
-      ja: '寄付先の自治体を選んでください。',
-      en: 'Choose the municipality that you gave to.',
-    }),
-  ),
+  municipalityCode,
   amount: typedYen(1, MAX_SALARY),
   donatedOn: day.check(
     rule((value) => value >= String(FIRST_DONATION_YEAR), {
@@ -32,7 +24,7 @@ const outsideDonation = z.object({
   id,
   fiscalYear: z.int(),
   municipalityCode: z.string(),
-  municipality: donee,
+  municipality,
   amount: z.int(),
   donatedOn: z.string(),
   note: z.string().nullable(),

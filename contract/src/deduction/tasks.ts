@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { municipality } from '../catalogue/municipalities';
 import { endpoint, id, listOf, timestamp } from '../core';
-import { donee } from './outsideDonations';
 import { routeFields } from './plans';
 import { donationYearQuery } from './years';
 
@@ -25,7 +25,7 @@ const deductionTask = z.object({
 export type DeductionTask = z.output<typeof deductionTask>;
 
 /** Where a one-stop form must arrive, as the operator entered it. */
-const formRecipient = donee.extend({
+const formRecipient = municipality.extend({
   oneStopAddress: z.string().nullable(),
   oneStopUrl: z.string().nullable(),
 });

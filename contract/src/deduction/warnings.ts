@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { municipalityCode } from '../catalogue/municipalities';
 import { endpoint, id, wholeNumber } from '../core';
 
 const fiscalYear = z.int();
@@ -33,7 +34,7 @@ export const previewPaymentWarnings = endpoint({
   access: 'donor',
   summary: 'What the donor would have to confirm in order to pay this amount now',
   query: z.object({
-    municipalityCode: z.string().regex(/^\d{6}$/),
+    municipalityCode,
     amount: wholeNumber(1, 10_000_000_000),
     /** The donation about to be paid, once it exists, so that it is not counted twice. */
     donationId: id.optional(),
