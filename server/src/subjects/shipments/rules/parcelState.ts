@@ -1,0 +1,32 @@
+import { japanDay, type DonationState, type ParcelEnding, type ParcelStatus } from '@hometown-tax/contract';
+import { hasShipped, isWithCarrier } from './journey';
+
+interface ParcelState {
+  status: ParcelStatus;
+  endedAs: ParcelEnding | null;
+}
+
+export const isUnshipped = ({ status, endedAs }: ParcelState): boolean =>
+  endedAs === null && !hasShipped(status);
+
+export const isLate = ({ status, endedAs, dueTo }: ParcelState & { dueTo: string }, now: Date): boolean =>
+  endedAs === null && status !== 'delivered' && status !== 'returned' && dueTo < japanDay(now);
+
+export const canReceive = ({ status, endedAs }: ParcelState): boolean =>
+  endedAs === null && isWithCarrier(status);
+
+export const canReport = (parcel: ParcelState & { dueTo: string }, now: Date): boolean =>
+  parcel.endedAs === null && (hasShipped(parcel.status) || isLate(parcel, now));
+
+export const canResend = ({ status, endedAs }: ParcelState): boolean =>
+  hasShipped(status) && (endedAs === null || endedAs === 'not_resent');
+
+/** A paid donation is shipped from its first parcel, and delivered once each round has had one arrive. */
+export function donationStateOf(parcels: readonly (ParcelState & { round: number })[]): DonationState {
+  const arrivedRounds = new Set(
+    parcels.filter(({ status }) => status === 'delivered').map(({ round }) => round),
+  );
+  if (parcels.every(({ round }) => arrivedRounds.has(round))) return 'delivered';
+  if (parcels.some(({ status }) => hasShipped(status))) return 'shipped';
+  return parcels.some(({ status }) => status === 'preparing') ? 'preparing' : 'paid';
+}
