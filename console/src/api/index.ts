@@ -1,0 +1,5 @@
+export { ApiError } from './ApiError';
+export * from './hooks';
+export * from './http';
+export * from './queryClient';
+export * from './session';

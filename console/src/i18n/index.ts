@@ -1,0 +1,3 @@
+export * from './defineTexts';
+export * from './language';
+export * from './useFormats';

@@ -1,0 +1,3 @@
+import type { ConsolePage } from '@/shell/area';
+
+export const listingsPages: ConsolePage[] = [];

@@ -1,0 +1,28 @@
+import { listAuditLog } from '@hometown-tax/contract';
+import type { ReactElement } from 'react';
+import { usePages } from '@/api';
+import { useFormats } from '@/i18n';
+import { Page, PagedTable } from '@/parts';
+import { useTexts } from './texts';
+
+export function AuditLogPage(): ReactElement {
+  const t = useTexts();
+  const format = useFormats();
+  return (
+    <Page title={t('auditLog')} lead={t('auditLead')}>
+      <PagedTable
+        label={t('auditLog')}
+        pages={usePages(listAuditLog, { query: {} })}
+        rowKey={({ id }) => id}
+        empty={t('noAudit')}
+        columns={[
+          { head: t('when'), cell: ({ at }) => format.dateTime(at), nowrap: true },
+          { head: t('who'), cell: ({ operatorEmail }) => operatorEmail },
+          { head: t('action'), cell: ({ action }) => action },
+          { head: t('subject'), cell: ({ subject }) => subject },
+          { head: t('rowCount'), cell: ({ rowCount }) => format.number(rowCount), end: true },
+        ]}
+      />
+    </Page>
+  );
+}
