@@ -1,0 +1,183 @@
+import type { Category } from '@hometown-tax/contract';
+
+/**
+ * One food: its English names (the first is its id), its Japanese spellings, and the id of the food
+ * that it is a kind of. Hiragana, katakana and half-width need only one of them listed.
+ *
+ * A spelling that ends in `?` also turns up inside unrelated words (たい in ネクタイ), so it counts
+ * only in the food's own category. A spelling listed under two foods finds both.
+ */
+export type Food = readonly [english: string, spellings: string, kindOf?: string];
+
+const rice: Food[] = [
+  ['koshihikari', 'こしひかり 越光'],
+  ['akitakomachi', 'あきたこまち 秋田こまち'],
+  ['hitomebore', 'ひとめぼれ'],
+  ['yumepirika', 'ゆめぴりか'],
+  ['nanatsuboshi', 'ななつぼし'],
+  ['tsuyahime', 'つや姫 つやひめ'],
+  ['hinohikari', 'ひのひかり'],
+  ['sagabiyori', 'さがびより'],
+  ['brown rice', '玄米 げんまい'],
+  ['white rice', '白米 精米 はくまい'],
+  ['rinse-free rice, no-wash rice', '無洗米 むせんまい'],
+  ['new rice', '新米 しんまい'],
+  ['sticky rice', 'もち米 餅米 もちごめ'],
+];
+
+const meat: Food[] = [
+  ['beef', '牛肉 牛 ぎゅうにく ビーフ'],
+  ['wagyu', '和牛 わぎゅう', 'beef'],
+  ['kuroge wagyu, japanese black', '黒毛和牛 くろげわぎゅう', 'wagyu'],
+  ['yonezawa beef', '米沢牛', 'kuroge wagyu'],
+  ['matsusaka beef', '松阪牛 松坂牛 松阪肉', 'kuroge wagyu'],
+  ['kobe beef', '神戸牛 神戸ビーフ', 'kuroge wagyu'],
+  ['omi beef', '近江牛', 'kuroge wagyu'],
+  ['hida beef', '飛騨牛 飛驒牛', 'kuroge wagyu'],
+  ['miyazaki beef', '宮崎牛', 'kuroge wagyu'],
+  ['saga beef', '佐賀牛', 'kuroge wagyu'],
+  ['sendai beef', '仙台牛', 'kuroge wagyu'],
+  ['beef tongue', '牛タン 牛舌 ぎゅうたん', 'beef'],
+  ['pork', '豚肉 豚 ぶた? ぶたにく ポーク'],
+  ['chicken', '鶏肉 鶏? 鳥肉 とり肉 とりにく チキン 若鶏 地鶏'],
+  ['yakitori', '焼き鳥 焼鳥 やきとり 焼きとり', 'chicken'],
+  ['karaage, fried chicken', '唐揚げ から揚げ 唐揚 からあげ'],
+  ['thigh', 'もも?'],
+  ['lamb, mutton', 'ラム肉 ラム? 羊肉 マトン'],
+  ['jingisukan', 'ジンギスカン', 'lamb'],
+  ['horse meat, basashi', '馬肉 馬刺し 馬刺 ばさし'],
+  ['hamburg steak, hamburg, hamburger, burger', 'ハンバーグ'],
+  ['steak', 'ステーキ'],
+  ['sirloin', 'サーロイン'],
+  ['yakiniku, barbecue, bbq', '焼肉 焼き肉 やきにく バーベキュー'],
+  ['sukiyaki', 'すき焼き すき焼 すきやき'],
+  ['shabu shabu', 'しゃぶしゃぶ'],
+  ['offcuts', '切り落とし 切落し 切り落し 切落とし きりおとし'],
+  ['ham', 'ハム'],
+  ['sausage', 'ソーセージ ウインナー ウィンナー'],
+  ['bacon', 'ベーコン'],
+  ['motsunabe', 'もつ鍋 もつなべ'],
+];
+
+const seafood: Food[] = [
+  ['scallop', 'ほたて 帆立 ほたて貝 帆立貝'],
+  ['crab', 'かに がに? 蟹'],
+  ['snow crab', 'ずわいがに ずわいかに ずわい蟹 ずわい 松葉がに 越前がに', 'crab'],
+  ['king crab', 'たらばがに たらばかに たらば蟹 たらば', 'crab'],
+  ['hairy crab', '毛がに 毛かに 毛蟹 けがに', 'crab'],
+  ['shrimp, prawn', 'えび 海老 蝦?'],
+  ['lobster', '伊勢海老 伊勢えび いせえび', 'shrimp'],
+  ['salmon', '鮭 さけ? しゃけ サーモン'],
+  ['salmon roe, ikura', 'いくら'],
+  ['sea urchin, uni', 'うに? 雲丹'],
+  ['eel, unagi', 'うなぎ 鰻'],
+  ['tuna, maguro', 'まぐろ 鮪'],
+  ['negitoro', 'ねぎとろ', 'tuna'],
+  ['bonito, katsuo', 'かつお 鰹'],
+  ['oyster', '牡蠣 牡蛎 かき? がき?'],
+  ['mentaiko, spicy cod roe', '明太子 めんたいこ'],
+  ['cod roe, tarako', 'たらこ 鱈子'],
+  ['mackerel', 'さば? 鯖'],
+  ['horse mackerel', 'あじ? 鯵 鰺'],
+  ['yellowtail', 'ぶり? 鰤'],
+  ['sea bream', 'たい? 鯛'],
+  ['pufferfish, fugu', 'ふぐ 河豚'],
+  ['squid', 'いか? 烏賊'],
+  ['octopus', 'たこ? だこ? 蛸'],
+  ['abalone', 'あわび 鮑'],
+  ['whitebait', 'しらす'],
+  ['dried fish', '干物 ひもの'],
+  ['sashimi', '刺身 刺し身 さしみ'],
+  ['nori, seaweed', '海苔 のり?'],
+  ['kelp, kombu', '昆布 こんぶ'],
+];
+
+const fruit: Food[] = [
+  ['strawberry, strawberries', 'いちご 苺 ストロベリー'],
+  ['amaou', 'あまおう', 'strawberry'],
+  ['tochiotome', 'とちおとめ', 'strawberry'],
+  ['tochiaika', 'とちあいか', 'strawberry'],
+  ['benihoppe', '紅ほっぺ', 'strawberry'],
+  ['grape', 'ぶどう 葡萄'],
+  ['muscat', 'マスカット', 'grape'],
+  ['shine muscat', 'シャインマスカット', 'muscat'],
+  ['kyoho', '巨峰 きょほう', 'grape'],
+  ['pione', 'ピオーネ', 'grape'],
+  ['peach', '桃 もも? ピーチ'],
+  ['apple', 'りんご 林檎 サンふじ'],
+  ['citrus', '柑橘 かんきつ'],
+  ['mandarin, mikan, orange, tangerine', 'みかん 蜜柑', 'citrus'],
+  ['dekopon, shiranui', '不知火 しらぬい デコポン', 'citrus'],
+  ['lemon', 'レモン 檸檬', 'citrus'],
+  ['melon', 'メロン'],
+  ['watermelon', 'すいか 西瓜'],
+  ['pear', '梨 なし?'],
+  ['la france', 'ラフランス ラ・フランス', 'pear'],
+  ['cherry, cherries', 'さくらんぼ 桜桃 佐藤錦 紅秀峰'],
+  ['persimmon', '柿 かき? がき?'],
+  ['mango', 'マンゴー'],
+  ['pineapple', 'パイナップル パイン?'],
+  ['kiwi', 'キウイ'],
+  ['blueberry, blueberries', 'ブルーベリー'],
+  ['chestnut', '栗 くり?'],
+];
+
+const other: Food[] = [
+  ['alcohol, liquor', 'お酒 酒 おさけ'],
+  ['sake', '日本酒 にほんしゅ 清酒 地酒 純米酒 吟醸 さけ?', 'alcohol'],
+  ['shochu', '焼酎 しょうちゅう', 'alcohol'],
+  ['beer', 'ビール', 'alcohol'],
+  ['wine', 'ワイン', 'alcohol'],
+  ['tea', 'お茶 おちゃ 緑茶 煎茶 深蒸し茶 ほうじ茶 紅茶'],
+  ['coffee', 'コーヒー 珈琲'],
+  ['juice', 'ジュース'],
+  ['egg', '卵 たまご 玉子'],
+  ['cheese', 'チーズ'],
+  ['butter', 'バター'],
+  ['honey', 'はちみつ 蜂蜜'],
+  ['jam', 'ジャム'],
+  ['sweets, dessert', 'スイーツ お菓子 菓子 おかし デザート'],
+  ['cake', 'ケーキ', 'sweets'],
+  ['ice cream', 'アイスクリーム アイス? ジェラート', 'sweets'],
+  ['pudding', 'プリン', 'sweets'],
+  ['bread', 'パン?'],
+  ['ramen', 'ラーメン らあめん 拉麺'],
+  ['udon', 'うどん 饂飩'],
+  ['soba', 'そば 蕎麦'],
+  ['gyoza, dumpling', '餃子 ぎょうざ ギョーザ'],
+  ['curry', 'カレー'],
+  ['umeboshi, pickled plum', '梅干し 梅干 うめぼし'],
+  ['miso', '味噌 みそ'],
+  ['soy sauce', '醤油 醬油 しょうゆ しょう油'],
+  ['vegetable', '野菜 やさい'],
+  ['sweet potato', 'さつまいも さつま芋 薩摩芋 紅はるか 安納芋', 'vegetable'],
+  ['potato', 'じゃがいも じゃが芋 馬鈴薯', 'vegetable'],
+  ['onion', '玉ねぎ たまねぎ 玉葱', 'vegetable'],
+  ['corn', 'とうもろこし とうきび スイートコーン', 'vegetable'],
+  ['tomato', 'トマト', 'vegetable'],
+  ['towel', 'タオル'],
+  ['toilet paper', 'トイレットペーパー'],
+  ['knife, knives', '包丁 ほうちょう'],
+  ['hot spring, onsen', '温泉 おんせん'],
+  ['subscription, monthly', '定期便 ていきびん'],
+  ['imperfect', '訳あり 訳有り わけあり'],
+];
+
+export const foods: Record<Category, readonly Food[]> = { rice, meat, seafood, fruit, other };
+
+/** A keyword that is one of these asks for the whole category, whatever the titles say. */
+export const categoryWords: Record<Category, string> = {
+  rice: '米 お米 こめ おこめ ライス rice',
+  meat: '肉 お肉 にく おにく 肉類 meat',
+  seafood: '魚介 魚介類 ぎょかい 海鮮 かいせん 海産物 魚 お魚 さかな シーフード seafood fish',
+  fruit: '果物 くだもの 果物類 果実 フルーツ fruit',
+  other: 'その他 そのた other',
+};
+
+/** Words that hold a food's spelling and are not that food. */
+export const lookalikes = [
+  '牛乳 牛久 牛蒡 牛革 牛深 牛窓 牛刀 水牛 河豚 山梨 高梨 鯖江 栗山 栗原 栗東 柿田 桃浦 胡桃 桜桃 酒田 酒々井',
+  '甘酒 酒粕 酒蒸し 海老名 蝦夷 鯛焼 魚卵 すもも 種なし 皮なし 渋なし ほのかに しずかに ゆたかに はるかに',
+  'かにかま メカニ たいこ タイプ あじわ すいか プリント プリンタ プリンス フライパン パンツ ジャパン アイスコーヒー',
+  'メロンパン バターナッツ シーチキン グラム ように',
+].flatMap((line) => line.split(' '));

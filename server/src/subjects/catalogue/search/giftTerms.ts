@@ -1,0 +1,67 @@
+import type { Category } from '@hometown-tax/contract';
+import type { Place } from '../places';
+import { fold, singulars } from './fold';
+import {
+  foodSenses,
+  foodSpellings,
+  foodTags,
+  lookalikeWords,
+  municipalityReadings,
+  readingsOf,
+  tagFor,
+} from './vocabulary';
+import { wordFinder, type Occurrence } from './wordFinder';
+
+export interface GiftTerms {
+  /** The folded title, prefecture and municipality, searched by substring. */
+  words: string;
+  tags: number[];
+}
+
+// An index row holds at most 2,704 bytes, and NFKC can turn one character into eighteen.
+const MAX_TITLE_UNITS = 400;
+const MAX_TAGS = 200;
+
+const findLookalikes = wordFinder(lookalikeWords);
+const findFoods = wordFinder(foodSpellings);
+const findReadings = wordFinder([...municipalityReadings].filter((reading) => !/^[a-z]/.test(reading)));
+
+const isInside = (inner: Occurrence, outer: Occurrence): boolean =>
+  outer.start <= inner.start && inner.end <= outer.end && outer.word !== inner.word;
+
+/** Latin words count whole, so that "champagne" holds no ham. Two in a row may be one name. */
+function latinWordsOf(title: string): string[] {
+  const words = title.match(/[a-z]+/g) ?? [];
+  return words.flatMap((word, index) => [...singulars(word), word + (words[index + 1] ?? '')]);
+}
+
+function foodTagsOf(title: string, category: Category): number[] {
+  const misleading = findLookalikes(title);
+  const spelled = findFoods(title)
+    .filter((food) => !misleading.some((word) => isInside(food, word)))
+    .map(({ word }) => word);
+  return [...spelled, ...latinWordsOf(title)]
+    .flatMap((spelling) => foodSenses.get(spelling) ?? [])
+    .filter(({ onlyIn = category }) => onlyIn === category)
+    .flatMap(({ id }) => foodTags.get(id) ?? []);
+}
+
+/** さくら is a city and a flower, so a title that spells a reading gets that reading's tag too. */
+const readingsIn = (title: string): string[] => [
+  ...findReadings(title).map(({ word }) => word),
+  ...latinWordsOf(title).filter((word) => municipalityReadings.has(word)),
+];
+
+export function termsOfGift(gift: { title: string; category: Category }, place: Place): GiftTerms {
+  const title = [...fold(gift.title)].slice(0, MAX_TITLE_UNITS).join('');
+  const tags = new Set([
+    tagFor.listed,
+    tagFor.category(gift.category),
+    tagFor.prefecture(place.prefecture),
+    tagFor.municipality(place.code),
+    ...readingsOf(place).map(tagFor.reading),
+    ...foodTagsOf(title, gift.category),
+    ...readingsIn(title).map(tagFor.reading),
+  ]);
+  return { words: `${title} ${fold(place.prefecture + place.name)}`, tags: [...tags].slice(0, MAX_TAGS) };
+}
