@@ -1,0 +1,3 @@
+export * from './cells';
+export * from './readTable';
+export * from './writeCsv';

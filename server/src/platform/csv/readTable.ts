@@ -1,0 +1,174 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Wording } from '@hometown-tax/contract';
+import Encoding from 'encoding-japanese';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { type Problem, problem } from '../problems';
+
+export interface TableFormat<Column extends string> {
+  /** The headings that each column goes by. Case, width, spaces and punctuation do not matter. */
+  headings: Record<Column, readonly string[]>;
+  required: readonly Column[];
+  /** For a format whose header is optional: where its columns stand, and how to know one of its rows. */
+  headerless?: { positions: Partial<Record<Column, number>>; isRow(cells: string[]): boolean };
+}
+
+export interface TableRow<Column extends string> {
+  /** As a spreadsheet numbers it. */
+  row: number;
+  /** Trimmed. A column that the file lacks is absent. */
+  cells: Partial<Record<Column, string>>;
+  /** Set when the row cannot be trusted, such as when it has more cells than the header. */
+  fault?: Wording;
+}
+
+interface Layout<Format> {
+  format: Format;
+  delimiter: string;
+  firstDataRow: number;
+  width: number;
+  positions: [string, number][];
+}
+
+const DELIMITERS = [',', '\t', ';', '|'];
+const HEADER_SEARCH_ROWS = 30;
+const SLICE_LENGTH = 128 * 1024;
+
+const unreadable = (wording: Wording): Problem => problem(400, 'unreadable_file', wording)();
+
+const plainHeading = (heading: string): string =>
+  heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+function positionsIn(cells: string[], format: TableFormat<string>): [string, number][] {
+  const headings = cells.map(plainHeading);
+  return Object.entries(format.headings).flatMap(([column, names]): [string, number][] => {
+    const name = names.map(plainHeading).find((known) => headings.includes(known));
+    if (name === undefined) return [];
+    if (headings.indexOf(name) !== headings.lastIndexOf(name)) {
+      const heading = cells[headings.indexOf(name)];
+      throw unreadable({
+        ja: `見出し「${heading}」の列が2つあります。`,
+        en: `Two columns have the heading "${heading}".`,
+      });
+    }
+    return [[column, headings.indexOf(name)]];
+  });
+}
+
+function findLayout<Format extends TableFormat<string>>(
+  text: string,
+  formats: readonly Format[],
+): Layout<Format> {
+  const top = text.slice(0, SLICE_LENGTH);
+  const rows = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(top, { delimiter, preview: HEADER_SEARCH_ROWS }).data.map((cells, index) => ({
+      delimiter,
+      cells,
+      row: index + 1,
+    })),
+  );
+  const candidates = rows
+    .flatMap(({ delimiter, cells, row }) =>
+      formats.map((format) => {
+        const positions = positionsIn(cells, format);
+        const missing = format.required.filter(
+          (column) => !positions.some(([present]) => present === column),
+        );
+        return { format, delimiter, firstDataRow: row + 1, width: cells.length, positions, missing };
+      }),
+    )
+    .sort(
+      (a, b) =>
+        Math.sign(a.missing.length) - Math.sign(b.missing.length) || b.positions.length - a.positions.length,
+    );
+  const [best] = candidates;
+  if (best?.missing.length === 0) return best;
+
+  for (const format of formats) {
+    const first = rows.find(({ cells }) => format.headerless?.isRow(cells));
+    const positions = Object.entries(format.headerless?.positions ?? {}) as [string, number][];
+    if (first) return { format, delimiter: first.delimiter, firstDataRow: 1, width: Infinity, positions };
+  }
+  if (!best) throw unreadable({ ja: 'ファイルが空です。', en: 'The file is empty.' });
+  const names = best.missing.map((column) => best.format.headings[column]?.[0]).join(', ');
+  throw unreadable({
+    ja: `見出し行に必要な列がありません: ${names}。CSV 形式で保存されているかも確認してください。`,
+    en: `The header row lacks these columns: ${names}. Check too that the file is saved as CSV.`,
+  });
+}
+
+/** Gives other requests a turn between slices of a large file. */
+async function* slicesOf(text: string): AsyncGenerator<string> {
+  for (let start = 0; start < text.length; start += SLICE_LENGTH) {
+    yield text.slice(start, start + SLICE_LENGTH);
+    await nextTurn();
+  }
+}
+
+const extraCells: Wording = {
+  ja: '見出しより列が多い行です。カンマを含む値は "" で囲んでください。',
+  en: 'This row has more cells than the header. Put quotes around a value that holds a comma.',
+};
+
+/** Reads a spreadsheet's text export in whichever of the formats its header fits best. Empty rows are skipped. */
+export async function readTable<Format extends TableFormat<string>>(
+  file: Buffer,
+  formats: readonly Format[],
+  maxRows: number,
+): Promise<{ format: Format; rows: TableRow<keyof Format['headings'] & string>[] }> {
+  const encoding = Encoding.detect(file, ['UTF16', 'UTF8', 'SJIS']);
+  if (!encoding && file.length > 0) {
+    throw unreadable({
+      ja: 'ファイルを文字として読めません。UTF-8 か Shift_JIS の CSV で保存してください。',
+      en: 'The file cannot be read as text. Save it as CSV, in UTF-8 or Shift_JIS.',
+    });
+  }
+  const text = iconv.decode(file, encoding || 'UTF8').replace(/\r\n?/g, '\n');
+  const { format, delimiter, firstDataRow, width, positions } = findLayout(text, formats);
+
+  const rows: TableRow<string>[] = [];
+  let row = 0;
+  await new Promise<void>((resolve, reject) => {
+    const source = Readable.from(slicesOf(text));
+    const refuse = (parser: Papa.Parser, wording: Wording): void => {
+      reject(unreadable(wording));
+      parser.abort();
+      source.destroy();
+    };
+    Papa.parse<string[]>(source, {
+      delimiter,
+      newline: '\n',
+      complete: () => resolve(),
+      error: reject,
+      step({ data, errors }, parser) {
+        if (++row < firstDataRow || data.every((cell) => cell.trim() === '')) return;
+        if (errors.length > 0) {
+          return refuse(parser, {
+            ja: `${row}行目の引用符（"）が正しく閉じていません。`,
+            en: `A quote (") in row ${row} is not closed properly.`,
+          });
+        }
+        if (rows.length === maxRows) {
+          const limit = maxRows.toLocaleString('en-US');
+          return refuse(parser, {
+            ja: `一度に取り込めるのは${limit}行までです。`,
+            en: `A file may have at most ${limit} rows.`,
+          });
+        }
+        const cells = Object.fromEntries(
+          positions.map(([column, position]) => [column, data[position]?.trim() ?? '']),
+        );
+        rows.push({
+          row,
+          cells,
+          fault: data.slice(width).some((cell) => cell.trim()) ? extraCells : undefined,
+        });
+      },
+    });
+  });
+  return { format, rows };
+}

@@ -1,0 +1,3 @@
+/** Whether traffic to this host stays on the machine, and so may go without TLS. */
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i.test(host);

@@ -1,0 +1,118 @@
+import {
+  changePassword,
+  type Language,
+  MINUTE_MS,
+  requestPasswordReset,
+  resetPassword,
+} from '@hometown-tax/contract';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Tx } from '../../platform/database';
+import { handle, type Route } from '../../platform/http';
+import { defineJob } from '../../platform/jobs';
+import { hashPassword } from '../../platform/passwords';
+import { problem } from '../../platform/problems';
+import type { RateLimit } from '../../platform/rateLimits';
+import { newToken, tokenHash } from '../../platform/vault';
+import { confirmPassword } from './credentials';
+import { findUser, findUserByEmail, lockDonor, openUser } from './donors';
+import { endSessionsOf } from './sessions';
+import { passwordResets, users } from './tables';
+
+const LINK_LIFE_MINUTES = 60;
+const mailsPerAccount: RateLimit = { name: 'reset-account', attempts: 5, seconds: 3600 };
+const resetsPerAddress: RateLimit = { name: 'reset-address', attempts: 100, seconds: 3600 };
+
+const linkSpent = problem(400, 'reset_link_invalid', {
+  ja: 'このリンクは有効期限が切れているか、すでに使用されています。もう一度メールを請求してください。',
+  en: 'This link has expired or has been used. Please ask for a new one.',
+});
+
+const resetMail: Record<Language, (link: string) => { subject: string; text: string }> = {
+  ja: (link) => ({
+    subject: 'パスワード再設定のご案内',
+    text: `次のリンクから、${LINK_LIFE_MINUTES}分以内に新しいパスワードを設定してください。\n\n${link}\n\nお心当たりがない場合は、このメールを破棄してください。パスワードは変更されません。`,
+  }),
+  en: (link) => ({
+    subject: 'Reset your password',
+    text: `Open this link within ${LINK_LIFE_MINUTES} minutes to set a new password.\n\n${link}\n\nIf you did not ask for this, ignore this mail. Your password stays as it is.`,
+  }),
+};
+
+/** The token is made here, so that it is never stored with the job. */
+export const mailResetLink = defineJob<{ userId: string }>(
+  'mail reset link',
+  async (services, { userId }) => {
+    const row = await findUser(services.db, userId);
+    if (!row) return;
+    const token = newToken();
+    const reset = {
+      tokenHash: tokenHash(token),
+      expiresAt: new Date(Date.now() + LINK_LIFE_MINUTES * MINUTE_MS),
+    };
+    await services.db
+      .insert(passwordResets)
+      .values({ userId, ...reset })
+      .onConflictDoUpdate({ target: passwordResets.userId, set: reset });
+    // A fragment never reaches a server's or a proxy's log.
+    const link = `${services.settings.PUBLIC_URL}/app/reset-password#token=${token}`;
+    await services.mailer.send({
+      donorId: userId,
+      to: openUser(services, row).email,
+      ...resetMail[row.language](link),
+    });
+  },
+);
+
+async function replacePassword(
+  tx: Tx,
+  userId: string,
+  passwordHash: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
+  await tx.delete(passwordResets).where(eq(passwordResets.userId, userId));
+  await endSessionsOf(tx, userId, keptSessionId);
+}
+
+export const passwordRoutes: Route[] = [
+  handle(changePassword, async ({ services, donor, body, request }) => {
+    await confirmPassword(services, {
+      userId: donor.id,
+      password: body.currentPassword,
+      ip: request.ip,
+      field: 'currentPassword',
+    });
+    const passwordHash = await hashPassword(body.newPassword);
+    await services.transaction((tx) => replacePassword(tx, donor.id, passwordHash, donor.sessionId));
+    return {};
+  }),
+
+  handle(requestPasswordReset, async ({ services, body, request }) => {
+    await services.limiter.consume(resetsPerAddress, request.ip);
+    await services.limiter.consume(mailsPerAccount, body.email);
+    await services.transaction(async (tx) => {
+      const row = await findUserByEmail(services, tx, body.email);
+      if (row && !row.deletionRequestedAt)
+        await services.jobs.enqueue(tx, mailResetLink, { userId: row.id }, { userId: row.id });
+    });
+    return {};
+  }),
+
+  handle(resetPassword, async ({ services, body, request }) => {
+    await services.limiter.consume(resetsPerAddress, request.ip);
+    const passwordHash = await hashPassword(body.newPassword);
+    const live = and(
+      eq(passwordResets.tokenHash, tokenHash(body.token)),
+      gt(passwordResets.expiresAt, new Date()),
+    );
+    await services.transaction(async (tx) => {
+      const [reset] = await tx.select().from(passwordResets).where(live);
+      if (reset) await lockDonor(tx, reset.userId);
+      // Spent under the donor's lock, so that one link sets one password.
+      const [spent] = await tx.delete(passwordResets).where(live).returning();
+      if (!spent) throw linkSpent({ field: 'token' });
+      await replacePassword(tx, spent.userId, passwordHash);
+    });
+    return {};
+  }),
+];
