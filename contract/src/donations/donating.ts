@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { municipalityCode } from '../catalogue/municipalities';
 import { endpoint, id, idParams, listOf, pageQuery, rule, wholeNumber } from '../core';
 import { acknowledgedWarnings } from '../deduction/warnings';
 import { cardFields, cardToken } from './card';
@@ -30,10 +31,7 @@ export const donationsQuery = pageQuery.extend({
   /** `pay` keeps unpaid donations; `review` keeps delivered ones that have no review. */
   filter: z.enum(donationFilters).optional(),
   year: wholeNumber(2000, 2199).optional(),
-  municipalityCode: z
-    .string()
-    .regex(/^\d{6}$/)
-    .optional(),
+  municipalityCode: municipalityCode.optional(),
 });
 
 export const listDonations = endpoint({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addressFields } from '../accounts';
-import { id, prefecture, timestamp, yenSchema } from '../core';
+import { municipality } from '../catalogue/municipalities';
+import { id, timestamp, yenSchema } from '../core';
 import { delivery } from '../shipments/parcel';
 import { refusalCodes } from './card';
 import { cancelReasons, donationState } from './states';
@@ -19,9 +20,7 @@ export const donationSummary = z.object({
   giftTitle: z.string(),
   giftImage: z.string().nullable(),
   municipalityId: id,
-  municipalityCode: z.string(),
-  municipalityName: z.string(),
-  prefecture,
+  municipality,
   quantity: z.int(),
   amount: yenSchema,
   /** The year in Japan of `paidAt`; until then, of `createdAt`. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { municipalityCode } from '../catalogue/municipalities';
 import {
   bareDigits,
   day,
@@ -58,7 +59,7 @@ const inOrder = rule<z.output<typeof period>>(
 
 export const donorReportRequest = period
   .extend({
-    municipalityCode: z.string().regex(/^\d{6}$/),
+    municipalityCode,
     encoding: z.enum(['utf-8', 'cp932']).default('utf-8'),
   })
   .check(inOrder);
@@ -85,6 +86,7 @@ export const unmatchedCharge = z.object({
    * `refund_lost`: the processor has refunded a donation that the database still counts as paid.
    */
   problem: z.enum(['charge_lost', 'refund_lost']),
+  donationId: id.nullable(),
 });
 export type UnmatchedCharge = z.output<typeof unmatchedCharge>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Wording } from '../core';
 
 export const donationStates = [
   'pending_payment',
@@ -11,6 +12,26 @@ export const donationStates = [
 ] as const;
 export const donationState = z.enum(donationStates);
 export type DonationState = z.output<typeof donationState>;
+
+export const donationStateNames: Record<DonationState, Wording> = {
+  pending_payment: { ja: 'お支払い待ち', en: 'Awaiting payment' },
+  payment_failed: { ja: '決済エラー', en: 'Payment failed' },
+  paid: { ja: '決済完了', en: 'Paid' },
+  preparing: { ja: '発送準備中', en: 'Preparing' },
+  shipped: { ja: '発送済み', en: 'Shipped' },
+  delivered: { ja: 'お届け済み', en: 'Delivered' },
+  cancelled: { ja: 'キャンセル済み', en: 'Cancelled' },
+};
+
+export const donationStateTones = {
+  pending_payment: 'caution',
+  payment_failed: 'bad',
+  paid: 'good',
+  preparing: 'accent',
+  shipped: 'accent',
+  delivered: 'good',
+  cancelled: 'neutral',
+} as const satisfies Record<DonationState, string>;
 
 /** These hold stock and can still be paid. */
 export const unpaidStates = ['pending_payment', 'payment_failed'] as const satisfies DonationState[];
