@@ -1,0 +1,69 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { colors } from '@theme/tokens';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Platform, View } from 'react-native';
+import { RowsSkeleton } from '@/components/skeletons';
+import type { Pages } from '@/store/api';
+import { ErrorState } from '../feedback/EmptyState';
+import { CachedAt } from '../feedback/Offline';
+import { usePullToRefresh } from '../layout/usePullToRefresh';
+import { StaleNotice } from './StaleNotice';
+
+interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem'> {
+  pages: Pages<Item>;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Scrolls with the list, and shows in every state. */
+  header?: ReactNode;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const margins = { paddingHorizontal: 20, paddingBottom: 24 };
+const keepPosition = { disabled: true };
+const idOf = (item: unknown, index: number): string => (item as { id?: string }).id ?? String(index);
+
+/** A list that loads its next page as it is scrolled. It goes in a `<Screen scroll={false}>`. */
+export function PagedList<Item>({
+  pages,
+  renderItem,
+  header,
+  empty,
+  skeleton = <RowsSkeleton />,
+  ...list
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { items, error, hasMore, loadMore, refetch } = pages;
+  const pull = usePullToRefresh(refetch);
+  const waiting = error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={idOf}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      contentContainerStyle={margins}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      maintainVisibleContentPosition={keepPosition}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      {...(Platform.OS !== 'web' && pull)}
+      ListHeaderComponent={
+        <View>
+          {header}
+          <CachedAt time={pages.firstPage?.cachedAt} />
+        </View>
+      }
+      ListEmptyComponent={<View className="pt-3">{items ? empty : waiting}</View>}
+      ListFooterComponent={
+        <View className="pt-4">
+          {pages.isLoadingMore && <ActivityIndicator aria-label={t('loading')} color={colors.accent} />}
+          {items && <StaleNotice error={error} onRetry={hasMore ? loadMore : refetch} />}
+        </View>
+      }
+      {...list}
+    />
+  );
+}

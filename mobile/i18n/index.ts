@@ -1,0 +1,60 @@
+import {
+  formatJapanDate,
+  formatJapanDateTime,
+  formatYen,
+  languages,
+  prefecturesInEnglish,
+  type Language,
+  type Prefecture,
+} from '@hometown-tax/contract';
+import { getLocales } from 'expo-localization';
+import { createInstance, type ResourceLanguage } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+import { areas } from './areas';
+
+const resourcesIn = (language: Language): ResourceLanguage =>
+  Object.fromEntries(Object.entries(areas).map(([area, sentences]) => [area, sentences[language]]));
+
+const deviceLanguage = getLocales()
+  .map(({ languageCode }) => languages.find((language) => language === languageCode))
+  .find(Boolean);
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: deviceLanguage ?? 'en',
+  resources: { ja: resourcesIn('ja'), en: resourcesIn('en') },
+  defaultNS: 'common',
+  initAsync: false,
+  // React escapes what it shows.
+  interpolation: { escapeValue: false },
+});
+
+export const currentLanguage = (): Language => i18n.language as Language;
+
+export const useLanguage = (): Language => useTranslation().i18n.language as Language;
+
+export interface Formats {
+  language: Language;
+  yen(amount: number): string;
+  number(value: number): string;
+  /** An instant or a calendar day, in Japan time. */
+  date(instant: Date | string): string;
+  dateTime(instant: Date | string): string;
+  prefecture(name: Prefecture): string;
+}
+
+const grouping = new Intl.NumberFormat('en-US');
+
+const formatsIn = (language: Language): Formats => ({
+  language,
+  yen: (amount) => formatYen(amount, language),
+  number: (value) => grouping.format(value),
+  date: (instant) => formatJapanDate(instant, language),
+  dateTime: (instant) => formatJapanDateTime(instant, language),
+  prefecture: (name) => (language === 'ja' ? name : prefecturesInEnglish[name]),
+});
+
+const formats = { ja: formatsIn('ja'), en: formatsIn('en') };
+
+export const useFormat = (): Formats => formats[useLanguage()];

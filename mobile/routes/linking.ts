@@ -1,0 +1,22 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { RouteParams } from './params';
+import { screens, tabs } from './registry';
+import { withoutFragment } from './resetToken';
+
+// In a browser the navigator is given no fragment, and soon drops it.
+if (Platform.OS === 'web') withoutFragment(window.location.href);
+
+export const linking: LinkingOptions<RouteParams> = {
+  prefixes: ['hometowntax://'],
+  config: {
+    path: Platform.OS === 'web' ? 'app' : undefined,
+    // A link opens on top of the tabs, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: Object.fromEntries(tabs.map(({ name, path }) => [name, path])) },
+      ...Object.fromEntries(screens.map(([name, { path, parse }]) => [name, { path, parse }])),
+    },
+  },
+  getStateFromPath: (path, options) => getStateFromPath(withoutFragment(path), options),
+};

@@ -1,0 +1,11 @@
+import { api } from './api';
+
+export { skipToken } from '@reduxjs/toolkit/query';
+export { isTransient, toApiError, type ApiError } from '@/services/apiError';
+export type { Cached } from '@/services/replyCache';
+export { defineMutation } from './defineMutation';
+export { definePagedQuery, type Pages } from './definePagedQuery';
+export { defineQuery } from './defineQuery';
+export { balanceTags, donationTags, type Tag } from './tags';
+
+export const { invalidateTags } = api.util;

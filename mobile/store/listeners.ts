@@ -1,0 +1,5 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit';
+import type { AppDispatch, AppState } from '.';
+
+export const listeners = createListenerMiddleware();
+export const listen = listeners.startListening.withTypes<AppState, AppDispatch>();
