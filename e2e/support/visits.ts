@@ -8,8 +8,11 @@ export const desk = { width: 1280, height: 800 };
 export type AppVisit = Visit & { donor?: Pick<Donor, 'session'> };
 export type ConsoleVisit = Visit & { operator?: Pick<Operator, 'session'> | null };
 
+const credentialsOf = ({ user, accessToken, refreshToken }: Donor['session']) =>
+  JSON.stringify({ donorId: user.id, accessToken, refreshToken });
+
 export const visitApp = (site: Site, { donor, ...visit }: AppVisit) =>
-  site.open('/app/', donor ? { 'localStorage/session': JSON.stringify(donor.session) } : {}, {
+  site.open('/app/', donor ? { 'localStorage/session': credentialsOf(donor.session) } : {}, {
     viewport: phone,
     ...visit,
   });

@@ -1,1 +1,4 @@
+export * from './giftColumns';
+export * from './gifts';
 export * from './importReport';
+export * from './municipalities';
