@@ -1,0 +1,34 @@
+// These ship only ES modules or untranspiled source to React Native.
+const transformed = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'react-hook-form',
+  '@hookform',
+  '@standard-schema',
+];
+
+const projectFor = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/test'],
+  cacheDirectory: '<rootDir>/.cache/jest',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^@theme/(.*)$': '<rootDir>/../theme/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${transformed.join('|')}))`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-worklets/plugin/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/device.ts'],
+});
+
+module.exports = { projects: [projectFor('ios'), projectFor('android')], testTimeout: 60_000 };
