@@ -18,12 +18,14 @@ interface ClaimedJob {
 const claimDueJobs = rawStatement<ClaimedJob>(sql`
   update jobs set run_at = ${sql.placeholder('leaseEnd')}::timestamptz, attempts = attempts + 1
   where id = any (array(
-    select id from jobs where run_at <= ${sql.placeholder('now')}::timestamptz
-    order by run_at limit ${sql.raw(String(AT_ONCE))} for update skip locked))
+    select id from jobs
+    where run_at <= ${sql.placeholder('now')}::timestamptz and id <> all (${sql.placeholder('running')}::uuid[])
+    order by run_at limit ${sql.placeholder('room')}::int for update skip locked))
   returning id, kind, payload, attempts`);
 
 const deleteJob = statement((db) => db.delete(jobs).where(eq(jobs.id, sql.placeholder('id'))));
 
+/** A job that fails is kept and tried again, for as long as it takes. */
 async function runJob(services: Services, { id, kind, payload, attempts }: ClaimedJob): Promise<void> {
   try {
     const job = services.features
@@ -45,10 +47,27 @@ async function runJob(services: Services, { id, kind, payload, attempts }: Claim
   }
 }
 
-/** Runs one batch of due jobs, and says how many there were. A job that fails is kept and tried later, for ever. */
-export async function runJobBatch(services: Services): Promise<number> {
+/** The jobs that this process is running, by id. */
+export type RunningJobs = Map<string, Promise<void>>;
+
+/** Starts as many due jobs as there is room for, so that a slow one never holds up the rest. */
+export async function startDueJobs(
+  services: Services,
+  running: RunningJobs,
+  onEnd: () => void,
+): Promise<void> {
+  const room = AT_ONCE - running.size;
+  if (room === 0) return;
   const now = services.clock.now();
-  const claimed = await claimDueJobs(services.db, { now, leaseEnd: new Date(now.getTime() + LEASE_MS) });
-  await Promise.allSettled(claimed.map((job) => runJob(services, job)));
-  return claimed.length;
+  const leaseEnd = new Date(now.getTime() + LEASE_MS);
+  for (const job of await claimDueJobs(services.db, { now, leaseEnd, room, running: [...running.keys()] })) {
+    const run = runJob(services, job)
+      // Even the failure could not be noted, so the job comes back when its lease ends.
+      .catch(() => undefined)
+      .then(() => {
+        running.delete(job.id);
+        onEnd();
+      });
+    running.set(job.id, run);
+  }
 }

@@ -1,6 +1,6 @@
 import type { Services } from '../services';
 import type { Sweep } from './definitions';
-import { runJobBatch } from './runJobs';
+import { type RunningJobs, startDueJobs } from './runJobs';
 
 const POLL_MS = 500;
 
@@ -16,6 +16,7 @@ export interface Worker {
 interface Lane {
   /** Resolves once a run that began after this call has ended. */
   run(): Promise<void>;
+  waiting(): boolean;
   idle(): Promise<void>;
 }
 
@@ -31,6 +32,7 @@ function lane(work: () => Promise<void>, onError: (error: unknown) => void): Lan
       }
       return last;
     },
+    waiting: () => waiting,
     idle: () => last,
   };
 }
@@ -45,9 +47,16 @@ export function createWorker(servicesOf: () => Services, sweeps: readonly Sweep[
     );
 
   const clockLane = laneFor('clock', ({ clock }) => clock.sync());
-  const jobLane = laneFor('jobs', async (services) => {
-    while (!stopping && (await runJobBatch(services)) > 0);
+  const runningJobs: RunningJobs = new Map();
+  const jobLane: Lane = laneFor('jobs', async (services) => {
+    if (!stopping) await startDueJobs(services, runningJobs, () => void jobLane.run());
   });
+  const drainJobs = async (): Promise<void> => {
+    do {
+      await Promise.all(runningJobs.values());
+      await jobLane.run();
+    } while (runningJobs.size > 0 || jobLane.waiting());
+  };
   const sweepLanes = sweeps.map((sweep) => ({
     ...laneFor(sweep.name, (services) => sweep.run(services, services.clock.now())),
     everyMs: sweep.everySeconds * 1000,
@@ -70,13 +79,14 @@ export function createWorker(servicesOf: () => Services, sweeps: readonly Sweep[
       // Twice, since a job can settle what a sweep was waiting for.
       for (let round = 0; round < 2; round++) {
         for (const sweepLane of sweepLanes) await sweepLane.run();
-        await jobLane.run();
+        await drainJobs();
       }
     },
     async stop() {
       stopping = true;
       for (const timer of timers.splice(0)) clearInterval(timer);
       await Promise.all([clockLane, jobLane, ...sweepLanes].map((running) => running.idle()));
+      await Promise.all(runningJobs.values());
     },
   };
 }
