@@ -1,0 +1,19 @@
+import type { PostalAddress } from '@hometown-tax/contract';
+
+const folded = (place: string): string =>
+  place
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/[ヶがガ]/g, 'ケ');
+
+/**
+ * Whether an address lies in a municipality. People write a town after its county or island
+ * (白糠郡白糠町, 八丈島八丈町), a ward after its city (札幌市中央区), and sometimes the prefecture again.
+ */
+export function livesIn(address: PostalAddress, municipality: { prefecture: string; name: string }): boolean {
+  if (address.prefecture !== municipality.prefecture) return false;
+  const place = folded(address.city + address.line1).replace(new RegExp(`^${address.prefecture}`), '');
+  const name = folded(municipality.name);
+  const afterCounty = place.replace(/^[^区町]{1,5}?[郡島]/, '');
+  return place.startsWith(name) || (/[町村]$/.test(name) && afterCounty.startsWith(name));
+}
