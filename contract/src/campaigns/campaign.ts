@@ -46,7 +46,6 @@ export const listCampaigns = endpoint({
   path: '/campaigns',
   access: 'guestOrDonor',
   summary: "List running campaigns, the soonest to end first, with the donor's entries",
-  query: pageQuery,
   reply: listOf(campaign),
 });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emptyReply, endpoint, id, idParams, line, listOf, pageQuery, paragraph, timestamp } from '../core';
+import { endpoint, id, idParams, line, listOf, pageQuery, paragraph, timestamp } from '../core';
 
 /** How an operator names a donor: by their email address, or by the receipt number of one of their donations. */
 export const donorReference = line(1, 254);
@@ -41,13 +41,4 @@ export const listAnnouncements = endpoint({
   summary: 'List announcements, newest first',
   query: pageQuery,
   reply: listOf(announcement),
-});
-
-export const withdrawAnnouncement = endpoint({
-  method: 'DELETE',
-  path: '/operator/announcements/:id',
-  access: 'operator',
-  summary: "Remove an announcement from every donor's list",
-  params: idParams,
-  reply: emptyReply,
 });

@@ -40,3 +40,6 @@ export const takeQueuedPushes = endpoint({
   }),
   reply: z.object({ items: z.array(push) }),
 });
+
+/** The Android channel that the app creates and the server addresses. */
+export const ANDROID_PUSH_CHANNEL = 'news';

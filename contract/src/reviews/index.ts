@@ -1,1 +1,2 @@
+export * from './favourites';
 export * from './review';
