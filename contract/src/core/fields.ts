@@ -35,7 +35,7 @@ export const bareDigits = (typed: string): string =>
   typed.normalize('NFKC').replace(/[\s\p{Pd}ー−()〒]/gu, '');
 
 /** A whole number sent as JSON, in a query, or typed with commas or full-width digits. */
-export const wholeNumber = (min: number, max: number) =>
+export const wholeNumber = (min: number, max: number): z.ZodType<number, string | number> =>
   z
     .union([z.number(), z.string()])
     .transform((value) => {

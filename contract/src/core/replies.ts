@@ -5,7 +5,9 @@ export const PAGE_SIZE = 20;
 /** `page` is the `nextPage` of the reply before. */
 export const pageQuery = z.object({ page: z.string().max(300).optional() });
 
-export const listOf = <Item extends z.ZodType>(item: Item) =>
+export const listOf = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextPage: z.ZodNullable<z.ZodString> }> =>
   z.object({ items: z.array(item), nextPage: z.string().nullable() });
 
 export interface List<Item> {

@@ -1,5 +1,6 @@
 import { type AddressFields, type DonorIdentity, languages } from '@hometown-tax/contract';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { NotNull } from 'drizzle-orm';
+import { index, pgTable, type PgUUIDBuilderInitial, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instantColumn, primaryId, sealed } from '../../platform/database/columns';
 
 export interface Profile {
@@ -22,7 +23,7 @@ export const users = pgTable('users', {
 });
 
 /** The owner of a row that is erased with its donor. Index it. */
-export const donorId = () =>
+export const donorId = (): NotNull<PgUUIDBuilderInitial<'user_id'>> =>
   uuid('user_id')
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
