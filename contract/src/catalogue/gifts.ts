@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { endpoint, id, idParams, line, paragraph, wholeNumber, yenSchema } from '../core';
+import { endpoint, id, idParams, line, paragraph, wholeNumber, yenSchema, type Wording } from '../core';
 import { municipality, municipalityCode } from './municipalities';
 import { pictureId } from './pictures';
 import { shippingWindow, temperature } from './shipping';
@@ -7,6 +7,14 @@ import { shippingWindow, temperature } from './shipping';
 export const categories = ['rice', 'meat', 'seafood', 'fruit', 'other'] as const;
 export const category = z.enum(categories);
 export type Category = z.output<typeof category>;
+
+export const categoryNames: Record<Category, Wording> = {
+  rice: { ja: '米', en: 'Rice' },
+  meat: { ja: '肉', en: 'Meat' },
+  seafood: { ja: '魚介', en: 'Seafood' },
+  fruit: { ja: '果物', en: 'Fruit' },
+  other: { ja: 'その他', en: 'Other' },
+};
 
 export const MAX_GIFT_AMOUNT = 100_000_000;
 export const MAX_GIFT_PICTURES = 8;
@@ -43,7 +51,7 @@ export const gift = giftSummary.extend({
   /** The quantity that one donation brings (内容量). */
   contents: z.string().nullable(),
   shipWindow: z.string(),
-  window: shippingWindow.nullable(),
+  window: shippingWindow,
   supplier: z.string().nullable(),
   active: z.boolean(),
   rankScore: z.number(),
@@ -59,6 +67,7 @@ export const giftFields = z.object({
   donationAmount: wholeNumber(1, MAX_GIFT_AMOUNT),
   stock: wholeNumber(0, 100_000_000).nullish(),
   shipWindow: line(1, 200),
+  /** Read from `shipWindow` when it is not given. */
   window: shippingWindow.nullish(),
   contents: line(0, 200).nullish(),
   temperature: temperature.optional(),

@@ -43,10 +43,11 @@ export const prefectureLabel = (name: Prefecture, language: Language): string =>
 export const municipalityLabel = (
   place: Pick<Municipality, 'name' | 'nameEn' | 'prefecture'>,
   language: Language,
-): string =>
-  language === 'ja'
-    ? `${place.prefecture} ${place.name}`
-    : `${place.nameEn}, ${prefecturesInEnglish[place.prefecture]}`;
+): string => {
+  const region = prefectureLabel(place.prefecture, language);
+  if (place.name === place.prefecture) return region;
+  return language === 'ja' ? `${region} ${place.name}` : `${place.nameEn}, ${region}`;
+};
 
 export const GIFT_COUNT_CAP = 100;
 
@@ -64,7 +65,7 @@ export const listMunicipalities = endpoint({
   query: pageQuery.extend({
     q: line(0, 50).optional(),
     prefecture: prefecture.optional(),
-    /** For recording a donation made on another portal. */
+    /** Every body that takes donations, prefectures too: for recording one made on another portal. */
     includeSuspended: flag.optional(),
   }),
   reply: listOf(listedMunicipality),

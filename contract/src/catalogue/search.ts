@@ -10,13 +10,7 @@ export const RANKING_SIZE = 100;
 export const giftSorts = ['ranking', 'rating', 'reviews', 'amount', 'amount_desc'] as const;
 export type GiftSort = (typeof giftSorts)[number];
 
-/** A form's untouched field arrives empty, which means no filter. */
-const orBlank = <Schema extends z.ZodType>(schema: Schema) =>
-  z
-    .preprocess((value: z.input<Schema> | '') => (value === '' ? undefined : value), schema.optional())
-    .optional();
-
-const amountBound = orBlank(wholeNumber(0, MAX_GIFT_AMOUNT));
+const amountBound = wholeNumber(0, MAX_GIFT_AMOUNT).optional();
 
 const rangeInOrder = rule<{ minAmount?: number; maxAmount?: number }>(
   ({ minAmount = 0, maxAmount = Infinity }) => minAmount <= maxAmount,
@@ -29,11 +23,11 @@ export const amountRange = z.object({ minAmount: amountBound, maxAmount: amountB
 export const giftQuery = pageQuery
   .extend({
     q: paragraph(0, MAX_KEYWORD_LENGTH).optional(),
-    category: orBlank(category),
-    prefecture: orBlank(prefecture),
-    municipalityCode: orBlank(municipalityCode),
+    category: category.optional(),
+    prefecture: prefecture.optional(),
+    municipalityCode: municipalityCode.optional(),
     ...amountRange.shape,
-    sort: orBlank(z.enum(giftSorts)),
+    sort: z.enum(giftSorts).optional(),
   })
   .check(rangeInOrder);
 export type GiftQuery = z.output<typeof giftQuery>;
@@ -52,6 +46,6 @@ export const getRanking = endpoint({
   path: '/ranking',
   access: 'anyone',
   summary: "The week's top 100 gifts, by donations paid since Monday 00:00 in Japan",
-  query: z.object({ category: orBlank(category) }),
+  query: z.object({ category: category.optional() }),
   reply: listOf(giftSummary.extend({ rank: z.int() })).extend({ weekStart: timestamp }),
 });

@@ -55,7 +55,7 @@ const readingsIn = (title: string): string[] => [
 export function termsOfGift(gift: { title: string; category: Category }, place: Place): GiftTerms {
   const title = [...fold(gift.title)].slice(0, MAX_TITLE_UNITS).join('');
   const tags = new Set([
-    tagFor.listed,
+    tagFor.anyGift,
     tagFor.category(gift.category),
     tagFor.prefecture(place.prefecture),
     tagFor.municipality(place.code),

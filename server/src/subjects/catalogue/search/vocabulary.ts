@@ -6,7 +6,7 @@ import { hashOf } from './hash';
 
 /** A tag is one exact fact about a gift. Filters and known words both become tags. */
 export const tagFor = {
-  listed: hashOf('listed'),
+  anyGift: hashOf('gift'),
   category: (category: Category): number => hashOf(`category ${category}`),
   prefecture: (prefecture: Prefecture): number => hashOf(`prefecture ${prefecture}`),
   municipality: (code: string): number => hashOf(`municipality ${code}`),
