@@ -1,4 +1,4 @@
-import { categories, giftFields, type GiftFields } from '@hometown-tax/contract';
+import { categories, categoryNames, giftFields, type GiftFields } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useLocation, useNavigate } from 'react-router';
 import { useLanguage } from '@/i18n';
@@ -12,7 +12,6 @@ import {
   toast,
   useSchemaForm,
 } from '@/parts';
-import { categoryNames } from './categoryNames';
 import { DeliveryFields } from './DeliveryFields';
 import { MunicipalityField } from './MunicipalityField';
 import { PicturesField } from './PicturesField';

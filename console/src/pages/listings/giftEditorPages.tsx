@@ -1,10 +1,12 @@
 import {
   createGift,
   getManagedGift,
+  shippingWindowFromText,
   updateGift,
   type GiftFields,
   type ManagedGift,
 } from '@hometown-tax/contract';
+import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useParams } from 'react-router';
 import { useAction, useReply } from '@/api';
@@ -32,16 +34,21 @@ export function NewGiftPage(): ReactElement {
   );
 }
 
+const isSame = (a: unknown, b: unknown): boolean => hashKey([a]) === hashKey([b]);
+
 /** Donors take stock while the form is open, so a field that was not touched must not be sent back. */
 function changesTo(before: GiftFields, after: GiftFields): Partial<GiftFields> {
   const names = Object.keys(after) as (keyof GiftFields)[];
-  const changed = names.filter((name) => JSON.stringify(after[name]) !== JSON.stringify(before[name]));
+  const changed = names.filter((name) => !isSame(after[name], before[name]));
+  // A new text that comes without a window has one read from it.
+  if (changed.includes('shipWindow')) changed.push('window');
   return Object.fromEntries(changed.map((name) => [name, after[name]]));
 }
 
 function GiftEditor({ gift }: { gift: ManagedGift }): ReactElement {
   const update = useAction(updateGift);
-  const [start] = useState({ ...gift, municipalityCode: gift.municipality.code });
+  const window = isSame(gift.window, shippingWindowFromText(gift.shipWindow)) ? null : gift.window;
+  const [start] = useState({ ...gift, window, municipalityCode: gift.municipality.code });
   return (
     <GiftForm
       start={start}
