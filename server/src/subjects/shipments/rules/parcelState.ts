@@ -30,3 +30,7 @@ export function donationStateOf(parcels: readonly (ParcelState & { round: number
   if (parcels.some(({ status }) => hasShipped(status))) return 'shipped';
   return parcels.some(({ status }) => status === 'preparing') ? 'preparing' : 'paid';
 }
+
+/** Exported, or its label is printed: it may leave before we hear of it. */
+export const isWithSupplier = (parcel: { exportId: string | null; nextEventAt: Date | null }): boolean =>
+  parcel.exportId !== null || parcel.nextEventAt !== null;

@@ -1,0 +1,72 @@
+import { eq } from 'drizzle-orm';
+import type { Db, Tx } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import { raiseAttention, settleAttention } from './attention';
+import { hasShipped } from './rules/journey';
+import { isWithSupplier } from './rules/parcelState';
+import { attentionItems, parcels, type ParcelRow } from './tables';
+
+type Cancellability = 'possible' | 'by_request' | 'impossible';
+
+function cancellabilityOf(rows: readonly ParcelRow[], now: Date): Cancellability {
+  const hasLeft = ({ status, endedAs, nextEventAt }: ParcelRow): boolean =>
+    hasShipped(status) || endedAs === 'replaced' || (nextEventAt !== null && nextEventAt <= now);
+  if (rows.some(hasLeft)) return 'impossible';
+  return rows.some(isWithSupplier) ? 'by_request' : 'possible';
+}
+
+/**
+ * Stops a donation's parcels, or asks the operator to when a supplier has one. The caller holds the
+ * donation's lock, which every event takes too: that is why exactly one of a cancel and a shipment wins.
+ */
+export async function cancelParcels(
+  services: Services,
+  tx: Tx,
+  donation: { id: string; userId: string },
+  { supplierAgreed = false }: { supplierAgreed?: boolean } = {},
+): Promise<'cancelled' | 'requested' | 'shipped'> {
+  const now = services.clock.now();
+  const ofDonation = eq(parcels.donationId, donation.id);
+  const rows = await tx.select().from(parcels).where(ofDonation);
+  if (rows.length === 0) return 'cancelled';
+
+  const cancellability = cancellabilityOf(rows, now);
+  if (cancellability === 'impossible') return 'shipped';
+  if (cancellability === 'by_request' && !supplierAgreed) {
+    if (rows.some(({ cancelRequest }) => cancelRequest === 'open')) return 'requested';
+    await tx.update(parcels).set({ cancelRequest: 'open' }).where(ofDonation);
+    await raiseAttention(services, tx, [
+      { kind: 'cancel_request', userId: donation.userId, donationId: donation.id },
+    ]);
+    return 'requested';
+  }
+
+  await tx
+    .update(parcels)
+    .set({ endedAs: 'cancelled', cancelRequest: null, requestedPreferences: null, problemReported: false, updatedAt: now })
+    .where(ofDonation);
+  const itsItems = eq(attentionItems.donationId, donation.id);
+  await settleAttention(services, tx, itsItems, ['cancel_request', 'change_request', 'problem_report'], 'lapsed');
+  return 'cancelled';
+}
+
+export interface GiftOnTheWay {
+  donationId: string;
+  /** The end of the last outstanding parcel's window. */
+  expectedBy: string;
+  cancel: Cancellability;
+}
+
+/** The donor's donations with a parcel still to come. A returned parcel is not coming unless it is sent again. */
+export async function giftsOnTheWay({ clock }: Services, db: Db, userId: string): Promise<GiftOnTheWay[]> {
+  const rows = await db.select().from(parcels).where(eq(parcels.userId, userId)).orderBy(parcels.dueTo);
+  const lastDue = new Map(rows.filter(({ queue }) => queue).map((row) => [row.donationId, row.dueTo]));
+  return [...lastDue].map(([donationId, expectedBy]) => ({
+    donationId,
+    expectedBy,
+    cancel: cancellabilityOf(
+      rows.filter((row) => row.donationId === donationId),
+      clock.now(),
+    ),
+  }));
+}

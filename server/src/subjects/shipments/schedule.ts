@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import type { AddressFields, ParcelPreferences, ShippingWindow, Temperature } from '@hometown-tax/contract';
+import { sql } from 'drizzle-orm';
+import { rawStatement, type Tx } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import type { DonorKey } from '../../platform/vault';
+import { insertFromJson, rowsAsJson } from './bulk';
+import type { ParcelRecord } from './parcelRecords';
+import { dueDatesOf } from './rules/dueDates';
+import { parcels } from './tables';
+import { deliveryView, type DeliveryView } from './views';
+
+const plannedFields = [
+  'id',
+  'userId',
+  'donationId',
+  'number',
+  'reference',
+  'round',
+  'rounds',
+  'supplier',
+  'temperature',
+  'dueFrom',
+  'dueTo',
+  'preferences',
+  'createdAt',
+  'updatedAt',
+] as const;
+export type PlannedParcel = Pick<ParcelRecord, (typeof plannedFields)[number]>;
+
+const insertPlanned = rawStatement(insertFromJson(parcels, plannedFields, sql.placeholder('rows')));
+
+const withNoNews = (planned: PlannedParcel): ParcelRecord => ({
+  ...planned,
+  exportId: null,
+  endedAs: null,
+  requestedPreferences: null,
+  cancelRequest: null,
+  problemReported: false,
+  status: 'scheduled',
+  statusAt: null,
+  carrier: null,
+  trackingNo: null,
+  trackingHash: null,
+  holdUntil: null,
+  remindAt: null,
+  nextEventAt: null,
+  events: [],
+});
+
+export async function addParcels(tx: Tx, planned: readonly PlannedParcel[]): Promise<ParcelRecord[]> {
+  await insertPlanned(tx, { rows: rowsAsJson(parcels, planned) });
+  return planned.map(withNoNews);
+}
+
+export interface PaidDonation {
+  donationId: string;
+  userId: string;
+  key: DonorKey;
+  receiptNo: string;
+  paidAt: Date;
+  addressId: string | null;
+  address: AddressFields;
+  gift: { window: ShippingWindow; parcelCount: number; temperature: Temperature; supplier: string };
+}
+
+/** Schedules a donation's parcels as it is paid, in one statement. */
+export async function scheduleParcels({ clock }: Services, tx: Tx, paid: PaidDonation): Promise<DeliveryView> {
+  const { donationId, userId, key, receiptNo, paidAt, addressId, address, gift } = paid;
+  const preferences = key.seal<ParcelPreferences>({ address, addressId, timeSlot: 'any', awayPeriods: [] });
+  const planned = dueDatesOf(gift.window, gift.parcelCount, paidAt).map(
+    (due, index): PlannedParcel => ({
+      ...due,
+      id: randomUUID(),
+      userId,
+      donationId,
+      number: index + 1,
+      reference: gift.parcelCount === 1 ? receiptNo : `${receiptNo}-${index + 1}`,
+      round: index + 1,
+      rounds: gift.parcelCount,
+      supplier: gift.supplier,
+      temperature: gift.temperature,
+      preferences,
+      createdAt: paidAt,
+      updatedAt: paidAt,
+    }),
+  );
+  return deliveryView(await addParcels(tx, planned), key, clock.now());
+}
