@@ -31,7 +31,7 @@ export const shippingWindow = z.discriminatedUnion('kind', [
 export type ShippingWindow = z.output<typeof shippingWindow>;
 
 /** For a text that names no time, such as 「順次発送」: wide, so that the gift is not called late too soon. */
-const OPEN_WINDOW: ShippingWindow = { kind: 'days', minDays: 7, maxDays: 60 };
+export const OPEN_WINDOW: ShippingWindow = { kind: 'days', minDays: 7, maxDays: 60 };
 
 const UNIT = '営業日|business days?|日|days?|週間?|weeks?|[かカヵケヶ箇]月|months?';
 const SPAN = new RegExp(`(?<![\\d月])(?:(\\d+) ?(${UNIT})? ?(?:[~〜\\-–]|から|to) ?)?(\\d+) ?(${UNIT})`, 'i');

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { AddressFields, ParcelPreferences, ShippingWindow, Temperature } from '@hometown-tax/contract';
+import { OPEN_WINDOW, type AddressFields, type ParcelPreferences } from '@hometown-tax/contract';
 import { sql } from 'drizzle-orm';
 import { rawStatement, type Tx } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { DonorKey } from '../../platform/vault';
+import type { ShippingTerms } from '../donations/tables';
 import { insertFromJson, rowsAsJson } from './bulk';
 import type { ParcelRecord } from './parcelRecords';
 import { dueDatesOf } from './rules/dueDates';
@@ -61,14 +62,20 @@ export interface PaidDonation {
   paidAt: Date;
   addressId: string | null;
   address: AddressFields;
-  gift: { window: ShippingWindow; parcelCount: number; temperature: Temperature; supplier: string };
+  gift: ShippingTerms;
+  /** With its prefecture. It stands in for the supplier of a gift that names none. */
+  municipalityName: string;
 }
 
 /** Schedules a donation's parcels as it is paid, in one statement. */
-export async function scheduleParcels({ clock }: Services, tx: Tx, paid: PaidDonation): Promise<DeliveryView> {
+export async function scheduleParcels(
+  { clock }: Services,
+  tx: Tx,
+  paid: PaidDonation,
+): Promise<DeliveryView> {
   const { donationId, userId, key, receiptNo, paidAt, addressId, address, gift } = paid;
   const preferences = key.seal<ParcelPreferences>({ address, addressId, timeSlot: 'any', awayPeriods: [] });
-  const planned = dueDatesOf(gift.window, gift.parcelCount, paidAt).map(
+  const planned = dueDatesOf(gift.window ?? OPEN_WINDOW, gift.parcelCount, paidAt).map(
     (due, index): PlannedParcel => ({
       ...due,
       id: randomUUID(),
@@ -78,7 +85,7 @@ export async function scheduleParcels({ clock }: Services, tx: Tx, paid: PaidDon
       reference: gift.parcelCount === 1 ? receiptNo : `${receiptNo}-${index + 1}`,
       round: index + 1,
       rounds: gift.parcelCount,
-      supplier: gift.supplier,
+      supplier: gift.supplier || paid.municipalityName,
       temperature: gift.temperature,
       preferences,
       createdAt: paidAt,

@@ -1,0 +1,126 @@
+import { startOfJapanDay, type AttentionKind, type ParcelStatus } from '@hometown-tax/contract';
+import type { Tx } from '../../platform/database';
+import type { Services } from '../../platform/services';
+import { donations } from '../../subjects/donations/tables';
+import { notify, type Notice } from '../../subjects/notifications/notify';
+import { raiseAttention, settleAttention, type NewAttentionItem } from '../../subjects/shipments/attention';
+import { isAnyOf, updateMany } from '../../subjects/shipments/bulk';
+import { standingEvents, type ParcelRecord } from '../../subjects/shipments/parcelRecords';
+import { hasShipped, journeyOf } from '../../subjects/shipments/rules/journey';
+import { donationStateOf } from '../../subjects/shipments/rules/parcelState';
+import { attentionItems, parcels, type ParcelRow } from '../../subjects/shipments/tables';
+import { isAhead } from './intake';
+import { deskMessages } from './messages';
+import { eventNotices, noticeOf } from './notices';
+import type { ParcelInRecord, ShipmentRecord } from './records';
+
+const REMINDER_HOUR_MS = 8 * 3_600_000;
+
+const attentionFor: Partial<Record<ParcelStatus, AttentionKind>> = {
+  problem: 'carrier_problem',
+  returned: 'returned',
+};
+
+interface Consequences {
+  parcels: (Partial<ParcelRow> & { id: string })[];
+  notices: Notice[];
+  raised: NewAttentionItem[];
+  /** Parcels that are no longer returned or under investigation. */
+  recovered: string[];
+}
+
+function reminderTime(holdUntil: string | null, parcel: ParcelRecord, now: Date): Date | null {
+  if (holdUntil === null) return null;
+  if (holdUntil === parcel.holdUntil) return parcel.remindAt;
+  const morning = new Date(startOfJapanDay(holdUntil).getTime() + REMINDER_HOUR_MS);
+  return morning > now ? morning : null;
+}
+
+function refold(
+  { record, parcel }: ParcelInRecord,
+  newIds: ReadonlySet<string>,
+  now: Date,
+  out: Consequences,
+): void {
+  const earlier = standingEvents(parcel).filter(({ id }) => !newIds.has(id));
+  const aheadTimes = parcel.events
+    .filter((event) => !event.retracted && isAhead(event, now))
+    .map(({ occurredAt }) => occurredAt.getTime());
+  const nextEventAt = aheadTimes.length > 0 ? new Date(Math.min(...aheadTimes)) : null;
+  const standing = standingEvents({ events: parcel.events, nextEventAt });
+  const journey = journeyOf(standing, parcel.temperature);
+  const fresh = standing.filter((event) => !earlier.includes(event));
+  out.notices.push(...eventNotices(record, parcel, journey, { fresh, earlier }));
+
+  if (journey.status !== parcel.status) {
+    const kind = attentionFor[journey.status];
+    if (attentionFor[parcel.status]) out.recovered.push(parcel.id);
+    if (kind && !parcel.endedAs)
+      out.raised.push({ kind, userId: record.userId, donationId: record.id, parcelId: parcel.id });
+  }
+
+  const derived = {
+    id: parcel.id,
+    status: journey.status,
+    statusAt: journey.statusAt,
+    carrier: journey.carrier,
+    trackingNo: journey.numbered?.trackingNo ?? null,
+    trackingHash: journey.numbered?.trackingHash ?? null,
+    holdUntil: journey.holdUntil,
+    remindAt: reminderTime(journey.holdUntil, parcel, now),
+    endedAs: parcel.endedAs === 'not_resent' && journey.status !== 'returned' ? null : parcel.endedAs,
+    nextEventAt,
+    updatedAt: now,
+  };
+  Object.assign(parcel, derived);
+  out.parcels.push(derived);
+}
+
+/** Marks these donations' open cancellation requests as declined, and returns what to tell their donors. */
+export async function declineCancellations(
+  services: Services,
+  tx: Tx,
+  records: ShipmentRecord[],
+): Promise<Notice[]> {
+  if (records.length === 0) return [];
+  const ids = records.map(({ id }) => id);
+  await tx.update(parcels).set({ cancelRequest: 'declined' }).where(isAnyOf(parcels.donationId, ids));
+  await settleAttention(services, tx, isAnyOf(attentionItems.donationId, ids), ['cancel_request'], 'decline');
+  const key = `cancel-declined:${services.clock.now().getTime()}`;
+  return records.map((record) =>
+    noticeOf(record, undefined, `${key}:${record.id}`, deskMessages.cancelDeclined),
+  );
+}
+
+const shippedBeforeCancel = (record: ShipmentRecord): boolean =>
+  record.parcels.some(({ status, cancelRequest }) => cancelRequest === 'open' && hasShipped(status));
+
+/**
+ * Works out locked parcels' states again from their events, then their donations', and tells the donors.
+ * It takes the same few statements for one parcel as for a thousand.
+ */
+export async function reconcile(
+  services: Services,
+  tx: Tx,
+  changed: readonly ParcelInRecord[],
+  newEventIds: ReadonlySet<string> = new Set(),
+): Promise<void> {
+  const now = services.clock.now();
+  const out: Consequences = { parcels: [], notices: [], raised: [], recovered: [] };
+  for (const target of changed) refold(target, newEventIds, now, out);
+  await updateMany(tx, parcels, out.parcels);
+
+  const records = [...new Set(changed.map(({ record }) => record))];
+  const moved = records
+    .map((record) => ({ id: record.id, state: donationStateOf(record.parcels) }))
+    .filter(({ state }, index) => state !== records[index]?.state);
+  await updateMany(tx, donations, moved);
+
+  if (out.recovered.length > 0) {
+    const recovered = isAnyOf(attentionItems.parcelId, out.recovered);
+    await settleAttention(services, tx, recovered, ['carrier_problem', 'returned'], 'lapsed');
+  }
+  await raiseAttention(services, tx, out.raised);
+  const declined = await declineCancellations(services, tx, records.filter(shippedBeforeCancel));
+  await notify(services, tx, [...declined, ...out.notices]);
+}
