@@ -1,4 +1,4 @@
-import { DAY_MS, japanDay, startOfJapanDay, type DeductionRoute } from '@hometown-tax/contract';
+import { addDays, DAY_MS, japanDay, startOfJapanDay, type DeductionRoute } from '@hometown-tax/contract';
 
 const deadlineDays: Record<DeductionRoute, string> = { one_stop: '01-10', tax_return: '03-15' };
 
@@ -14,3 +14,10 @@ export const hasPassed = (day: string, now: Date): boolean => japanDay(now) > da
 
 /** Reminders wait for 09:00 in Japan, so that none wakes anybody. */
 export const morningOf = (day: string): Date => new Date(`${day}T09:00:00+09:00`);
+
+/** 1 December; for a limit saved later than that, the next morning. */
+export function balanceReminderTime(year: number, savedAt: Date): Date {
+  const dayAfter = addDays(japanDay(savedAt), 1);
+  const december = `${year}-12-01`;
+  return morningOf(dayAfter > december ? dayAfter : december);
+}

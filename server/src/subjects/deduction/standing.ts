@@ -5,12 +5,15 @@ import {
   type DeductionTaskKind,
 } from '@hometown-tax/contract';
 
+/** When each of a donation's tasks was ticked. */
+export type Ticks = Partial<Record<DeductionTaskKind, string>>;
+
 /** A donation that counts for the year: paid here, or entered by the donor from another portal. */
 export interface Counted {
-  municipalityCode: string;
+  municipalityId: string;
   amount: number;
   elsewhere: boolean;
-  ticked: readonly DeductionTaskKind[];
+  ticks: Ticks;
 }
 
 /** What the donor has decided for the year. */
@@ -37,7 +40,7 @@ export const tasksPerDonation: Record<DeductionRoute, readonly DeductionTaskKind
 };
 
 export const openTasksOf = (donation: Counted, route: DeductionRoute): number =>
-  tasksPerDonation[route].filter((kind) => !donation.ticked.includes(kind)).length;
+  tasksPerDonation[route].filter((kind) => !donation.ticks[kind]).length;
 
 export const sumOf = <Item>(items: readonly Item[], value: (item: Item) => number): number =>
   items.reduce((sum, item) => sum + value(item), 0);
@@ -56,7 +59,7 @@ function routeReasonOf(municipalityCount: number, filesReturn: boolean): Standin
 export function standingOf(donations: readonly Counted[], choices: Choices): Standing {
   const donated = sumOf(donations, ({ amount }) => amount);
   const donatedElsewhere = sumOf(donations, ({ amount, elsewhere }) => (elsewhere ? amount : 0));
-  const municipalityCount = new Set(donations.map(({ municipalityCode }) => municipalityCode)).size;
+  const municipalityCount = new Set(donations.map(({ municipalityId }) => municipalityId)).size;
   const routeReason = routeReasonOf(municipalityCount, choices.filesReturn);
   const route = routeReason ? 'tax_return' : 'one_stop';
   const returnIsOpen = route === 'tax_return' && donations.length > 0 && !choices.returnFiled;
