@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { erasedWithDonor, impersonal } from '../../platform/erasure';
 import type { Feature } from '../../platform/feature';
+import { remindOfBalances } from './balanceReminders';
+import { remindOfDeadline, startDeadlineReminders } from './deadlineReminders';
 import { outsideDonationRoutes, outsideDonationsOf } from './outsideDonations';
 import { inputsOf, planRoutes } from './plans';
 import { simulationRoute } from './simulation';
@@ -11,8 +13,20 @@ import { previewWarningsRoute } from './warnings';
 
 export const deductionFeature: Feature = {
   name: 'deduction',
-  routes: [simulationRoute, ...planRoutes, ...outsideDonationRoutes, ...taskRoutes, previewWarningsRoute, summaryRoute],
-  erasure: [...[deductionPlans, outsideDonations, deductionTicks].map(erasedWithDonor), impersonal(reminderRounds, ['name'])],
+  routes: [
+    simulationRoute,
+    ...planRoutes,
+    ...outsideDonationRoutes,
+    ...taskRoutes,
+    previewWarningsRoute,
+    summaryRoute,
+  ],
+  jobs: [remindOfDeadline],
+  sweeps: [startDeadlineReminders, remindOfBalances],
+  erasure: [
+    ...[deductionPlans, outsideDonations, deductionTicks].map(erasedWithDonor),
+    impersonal(reminderRounds, ['name']),
+  ],
   async exportDonorData({ db }, donor) {
     const plans = await db.select().from(deductionPlans).where(eq(deductionPlans.userId, donor.id));
     return {
