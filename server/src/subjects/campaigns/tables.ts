@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn, primaryId } from '../../platform/database/columns';
 import { donorId } from '../accounts/tables';
+import { donations } from '../donations/tables';
 
 export const campaigns = pgTable(
   'campaigns',
@@ -42,7 +43,7 @@ export const pointLedger = pgTable(
     userId: donorId(),
     delta: integer('delta').notNull(),
     reason: text('reason', { enum: pointReasons }).notNull(),
-    donationId: uuid('donation_id'),
+    donationId: uuid('donation_id').references(() => donations.id),
     campaignId: uuid('campaign_id').references(() => campaigns.id),
     createdAt: instantColumn('created_at').notNull(),
   },
