@@ -1,4 +1,21 @@
+const { colors } = require('tsx/cjs/api').require('../theme/tokens.ts', __filename);
 const { version } = require('./package.json');
+
+const { API_URL, APP_ID = 'com.example.hometowntax', GOOGLE_SERVICES_FILE } = process.env;
+if (API_URL && !API_URL.startsWith('https://')) throw new Error('API_URL must start with https://');
+
+const image = (name) => `./assets/images/${name}.png`;
+
+// The template and some libraries ask for these by default; the app uses none of them.
+const unusedPermissions = [
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'VIBRATE',
+  'RECEIVE_BOOT_COMPLETED',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
 
 module.exports = {
   name: 'ふるさと納税',
@@ -7,7 +24,26 @@ module.exports = {
   scheme: 'hometowntax',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single', lang: 'ja' },
+  icon: image('icon'),
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: image('icon-foreground'), backgroundColor: colors.highlight },
+    blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+  },
+  web: { output: 'single', lang: 'ja', favicon: image('favicon') },
+  plugins: [
+    './config/withNetworkSecurity',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: image('splash'), imageWidth: 200, backgroundColor: colors.page }],
+    ['expo-notifications', { icon: image('notification'), color: colors.accent }],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+  ],
   experiments: { baseUrl: '/app' },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: API_URL },
 };

@@ -1,5 +1,8 @@
+import './config/zodSettings';
+import './global.css';
 import { registerRootComponent } from 'expo';
 import { App } from './app/App';
-import './global.css';
+import { setUpPlatform } from './services/platformSetUp';
 
+setUpPlatform();
 registerRootComponent(App);

@@ -31,4 +31,9 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/device.ts'],
 });
 
-module.exports = { projects: [projectFor('ios'), projectFor('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [projectFor('ios'), projectFor('android')],
+  testTimeout: 60_000,
+  // The app's own timers (cache expiry, toasts) would otherwise hold each run open for a minute.
+  forceExit: true,
+};

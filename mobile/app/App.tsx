@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/common';
 import { apiOrigin } from '@/config/apiOrigin';
 import { Routes } from '@/routes/Routes';
 import { createStore } from '@/store';
+import { CrashBoundary } from './CrashBoundary';
 import { Providers } from './Providers';
 import { useStartUp } from './useStartUp';
 
@@ -19,7 +20,9 @@ export function App(): ReactElement {
   return (
     <Providers store={store}>
       <StatusBar style="dark" />
-      <Started />
+      <CrashBoundary>
+        <Started />
+      </CrashBoundary>
     </Providers>
   );
 }

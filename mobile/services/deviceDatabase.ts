@@ -1,4 +1,6 @@
+import { Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 const OPEN_TIMEOUT_MS = 3_000;
 
@@ -15,7 +17,9 @@ const SCHEMA = `
   );`;
 
 async function open(): Promise<SQLiteDatabase> {
-  const database = await openDatabaseAsync('offline.db');
+  // The default folder on iOS is copied to iCloud backups; the cache folder never is.
+  const folder = Platform.OS === 'ios' ? Paths.cache.uri : undefined;
+  const database = await openDatabaseAsync('offline.db', {}, folder);
   await database.execAsync(SCHEMA);
   return database;
 }

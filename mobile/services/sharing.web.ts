@@ -5,3 +5,6 @@ export async function shareFile({ name, mimeType, text }: TextFile): Promise<voi
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+/** A download leaves nothing behind in the app. */
+export function removeSharedFiles(): void {}

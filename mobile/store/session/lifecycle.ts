@@ -2,6 +2,7 @@ import { logOut, type SignedIn } from '@hometown-tax/contract';
 import { i18n } from '@/i18n';
 import { credentials } from '@/services/credentials';
 import { erasePersonalData } from '@/services/deviceDatabase';
+import { removeSharedFiles } from '@/services/sharing';
 import { showToast } from '@/services/toast';
 import type { AppDispatch, AppThunk } from '..';
 import { defineMutation } from '../api';
@@ -49,6 +50,7 @@ export const forgetSession = (): AppThunk<Promise<void>> => async (dispatch) => 
   dispatch(signedOut());
   dispatch(api.util.resetApiState());
   await wiped;
+  removeSharedFiles();
 };
 
 /** Tells the server if it answers soon, and wipes the device either way. */

@@ -48,5 +48,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// React Navigation's stack still reads this, and React Native warns whenever it is read.
+const native = require('react-native');
+Object.defineProperty(native, 'InteractionManager', {
+  value: require('react-native/Libraries/Interaction/InteractionManager').default,
+});
+
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(resetPhone);

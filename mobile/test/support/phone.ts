@@ -13,7 +13,7 @@ export const secureStore = {
   deleteItemAsync: jest.fn(async (key: string) => void keychain.delete(key)),
 };
 
-// A real SQLite, compiled to JavaScript, behind the few calls of expo-sqlite that the app makes.
+// A real SQLite, compiled to WebAssembly, behind the few calls of expo-sqlite that the app makes.
 let database;
 
 export function rows(sql: string, params: unknown[] = []) {
@@ -24,15 +24,15 @@ export function rows(sql: string, params: unknown[] = []) {
 }
 
 export const sqlite = {
-  async openDatabaseAsync() {
-    database = new (await require('sql.js/dist/sql-asm.js')()).Database();
+  openDatabaseAsync: jest.fn(async () => {
+    database = new (await require('sql.js/dist/sql-wasm-inline.js')()).Database();
     return {
       execAsync: async (sql: string) => void database.exec(sql),
       runAsync: async (sql: string, params: unknown[]) => void rows(sql, params),
       getAllAsync: async (sql: string, params: unknown[]) => rows(sql, params),
       getFirstAsync: async (sql: string, params: unknown[]) => rows(sql, params)[0] ?? null,
     };
-  },
+  }),
 };
 
 export const network = { isConnected: true };

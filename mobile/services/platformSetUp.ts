@@ -1,0 +1,5 @@
+import { removeSharedFiles } from './sharing';
+
+export function setUpPlatform(): void {
+  removeSharedFiles();
+}
