@@ -9,6 +9,8 @@
   }
   :root {
     accent-color: theme('colors.accent');
+    /* Keeps a focused field clear of pinned buttons. */
+    scroll-padding-bottom: 6rem;
   }
   :focus-visible {
     @apply outline outline-2 outline-offset-2 outline-accent;
@@ -26,7 +28,7 @@
     @apply font-bold text-accent underline-offset-4 hover:underline;
   }
   .control {
-    @apply min-h-11 w-full rounded-pill border border-transparent bg-field px-4 py-2 disabled:text-muted aria-[invalid=true]:border-bad;
+    @apply min-h-11 w-full rounded-pill border border-transparent bg-field px-4 py-2 outline-offset-0 disabled:text-muted aria-[invalid=true]:border-bad;
   }
   select.control {
     @apply appearance-none pr-10;

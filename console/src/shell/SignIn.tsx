@@ -16,6 +16,7 @@ function SignInForm({ email = '', onCancel }: { email?: string; onCancel?: () =>
   return (
     <Form
       form={form}
+      buttons="wide"
       submitLabel={t('signIn')}
       onCancel={onCancel}
       onSubmit={async (body) => {

@@ -69,7 +69,7 @@ test('importing a file again changes nothing, even once stock has been taken', a
   expect((await giftWith(sku)).stock).toBe(20);
   await send(fileOf(line(sku, { stock: '' })));
   expect((await giftWith(sku)).stock).toBeNull();
-  expect(await send(fileOf(line(sku, { stock: '' })))).toMatchObject({ applied: 0, skipped: 1 });
+  expect(await send(fileOf(line(sku, { stock: '無制限' })))).toMatchObject({ applied: 0, skipped: 1 });
 });
 
 test('a sheet saved by Japanese Excel reads as a clean file does', async () => {
@@ -78,7 +78,7 @@ test('a sheet saved by Japanese Excel reads as a clean file does', async () => {
     '返礼品一覧（1月）',
     '',
     '商品コード\t団体コード\t商品名\tカテゴリー\t寄付金額\t在庫\t発送時期\t温度帯\tお届け回数\t公開',
-    `${sku}\t62014\t山形牛　すき焼き用\tお肉\t"￥１２，０００"\t1,200\t9月～10月\t冷凍\t３\tTRUE`,
+    `${sku}\t62014\t山形牛　すき焼き用\tお肉\t"￥１２，０００"\t1,200\t9月～10月\t冷凍\t３回\tTRUE`,
     '\t\t\t',
   ].join('\r\n');
   expect(await send(iconv.encode(sheet, 'cp932'))).toMatchObject({ applied: 1, errors: [] });
@@ -120,7 +120,7 @@ test('each bad row is named with its row and cause, and the good ones apply', as
       /^4 municipalityCode: No municipality has the code "999999"/,
       /^5 municipalityCode: .*Nemuro \(012238\) or Isumi \(122386\)/,
       /^6 category: Write one of: rice, meat/,
-      /^7 donationAmount: "99.5" .* stock: Enter 0 or more/,
+      /^7 donationAmount: "99.5" .*\nstock: Enter 0 or more/,
       /^8 sku: Excel/,
       /^9 sku: This is required/,
       /^10 sku: Row 2 /,

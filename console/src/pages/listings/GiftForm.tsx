@@ -38,7 +38,7 @@ export function GiftForm({ start, onSave }: Props): ReactElement {
   }
 
   return (
-    <PageForm form={form} onSubmit={save} onCancel={leave}>
+    <PageForm buttons="pinned" form={form} onSubmit={save} onCancel={leave}>
       <div className="grid items-start gap-5 lg:grid-cols-[3fr_2fr]">
         <div className="min-w-0 space-y-5">
           <Section title={t('about')}>

@@ -52,7 +52,7 @@ export function BadRows({
         rowKey={({ row, message }) => `${row} ${message}`}
         columns={[
           { head: t('row'), cell: ({ row }) => row, nowrap: true },
-          { head: t('cause'), cell: ({ message }) => message },
+          { head: t('cause'), cell: ({ message }) => <p className="whitespace-pre-line">{message}</p> },
         ]}
       />
       {errorCount > rows.length && (

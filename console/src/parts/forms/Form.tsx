@@ -6,18 +6,25 @@ import { Notice } from '../status';
 import { useCommonTexts } from '../texts';
 import type { SchemaForm } from './useSchemaForm';
 
+const buttonRows = {
+  end: 'flex flex-wrap justify-end pt-2',
+  wide: 'grid auto-cols-fr grid-flow-col pt-2',
+  pinned: 'sticky bottom-0 flex justify-end border-t border-line bg-page py-3',
+};
+
 export interface FormProps<Input extends FieldValues, Output> {
   form: SchemaForm<Input, Output>;
   /** A refusal that it throws is shown beside its field, or else above the button. */
   onSubmit: (values: Output) => unknown;
   submitLabel?: string;
   onCancel?: () => void;
+  buttons?: keyof typeof buttonRows;
   children: ReactNode;
 }
 
 export function Form<Input extends FieldValues, Output>(props: FormProps<Input, Output>): ReactElement {
   const t = useCommonTexts();
-  const { form, onSubmit, submitLabel = t('save'), onCancel, children } = props;
+  const { form, onSubmit, submitLabel = t('save'), onCancel, buttons = 'end', children } = props;
   const [failure, setFailure] = useState<string>();
 
   async function submit(values: Output, element: HTMLFormElement): Promise<void> {
@@ -47,7 +54,7 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
       >
         {children}
         {failure && <Notice tone="bad">{failure}</Notice>}
-        <div className="flex flex-wrap justify-end gap-3 pt-2">
+        <div className={`gap-3 ${buttonRows[buttons]}`}>
           {onCancel && <Button onClick={onCancel}>{t('cancel')}</Button>}
           <Button type="submit" tone="main" busy={form.formState.isSubmitting}>
             {submitLabel}

@@ -93,7 +93,12 @@ const blankIs = <Blank, Value>(
     .optional();
 
 const counted = <Value>(bounds: z.ZodType<Value, string | number>): z.ZodType<Value, string> =>
-  numberCell.transform((value): string | number => value).pipe(bounds);
+  z
+    .string()
+    .overwrite((text) => text.replace(/[個点回]$/, ''))
+    .pipe(numberCell)
+    .transform((value): string | number => value)
+    .pipe(bounds);
 
 /** One row's cells as a gift's fields. A column that the file lacks stays undefined. */
 export const giftRow = z.object({
@@ -103,7 +108,11 @@ export const giftRow = z.object({
   category: categoryCell,
   description: shape.description.optional(),
   donationAmount: counted(shape.donationAmount),
-  stock: blankIs(null, counted(shape.stock.unwrap().unwrap())),
+  stock: z
+    .string()
+    .overwrite((text) => text.replace(/^(無制限|unlimited)$/i, ''))
+    .pipe(blankIs(null, counted(shape.stock.unwrap().unwrap())).unwrap())
+    .optional(),
   shipWindow: shape.shipWindow,
   contents: blankIs(null, shape.contents.unwrap().unwrap()),
   temperature: blankIs(undefined, wordCell(temperatureNames)),

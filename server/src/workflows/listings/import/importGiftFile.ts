@@ -34,7 +34,7 @@ function rowChecker(report: ReportWriter): (row: TableRow<GiftColumn>) => GoodRo
       const causes = error.issues.map(({ path, message }) =>
         report.aboutColumn(path[0] as GiftColumn, message),
       );
-      report.refuse(row, causes.join(' '));
+      report.refuse(row, causes.join('\n'));
     } else if (!first) {
       firstWithSku.set(fields.sku, { row, fields });
       return [{ row, fields }];
