@@ -34,6 +34,4 @@ const projectFor = (platform) => ({
 module.exports = {
   projects: [projectFor('ios'), projectFor('android')],
   testTimeout: 60_000,
-  // The app's own timers (cache expiry, toasts) would otherwise hold each run open for a minute.
-  forceExit: true,
 };

@@ -66,11 +66,13 @@ async function deliver({ queue, key, value }: WantedValue, dispatch: AppDispatch
 const nextToSend = (state: AppState): WantedValue | undefined =>
   selectOffline(state) ? undefined : state.wantedValues[0];
 
+// One at a time and in order, so that the last wish wins.
+let sending = false;
+
 listen({
-  predicate: (_action, state) => nextToSend(state) !== undefined,
-  effect: async (_action, { delay, dispatch, getState, subscribe, unsubscribe }) => {
-    // One at a time and in order, so that the last wish wins.
-    unsubscribe();
+  predicate: (_action, state) => !sending && nextToSend(state) !== undefined,
+  effect: async (_action, { delay, dispatch, getState }) => {
+    sending = true;
     try {
       for (let next = nextToSend(getState()); next; next = nextToSend(getState())) {
         const { donorId } = getState().session;
@@ -81,7 +83,7 @@ listen({
         }
       }
     } finally {
-      subscribe();
+      sending = false;
     }
   },
 });

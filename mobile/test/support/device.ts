@@ -54,5 +54,16 @@ Object.defineProperty(native, 'InteractionManager', {
   value: require('react-native/Libraries/Interaction/InteractionManager').default,
 });
 
+// Libraries' timers (screen transitions, cache expiry) would fire after their test file is gone.
+const timers = new Set<ReturnType<typeof setTimeout>>();
+const startTimer = setTimeout;
+const trackedTimer = (...args: Parameters<typeof setTimeout>) => {
+  const timer = startTimer(...args);
+  timers.add(timer);
+  return timer;
+};
+global.setTimeout = Object.assign(trackedTimer, startTimer);
+afterAll(() => timers.forEach(clearTimeout));
+
 configure({ asyncUtilTimeout: 10_000 });
 beforeEach(resetPhone);

@@ -1,6 +1,6 @@
 import { NavigationContainer, StackActions } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Providers } from '@/app/Providers';
 import { useStartUp } from '@/app/useStartUp';
@@ -74,7 +74,7 @@ export const currentRoute = () => appNavigator.getCurrentRoute();
 
 /** Closes the app, and leaves what the phone has stored. */
 export async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   for (const store of stores.splice(0)) {
     store.dispatch({ type: 'session/signedOut' });
     store.dispatch({ type: 'connection/serverReached', payload: true });
