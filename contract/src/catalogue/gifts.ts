@@ -73,7 +73,7 @@ export const giftFields = z.object({
   temperature: temperature.optional(),
   parcelCount: wholeNumber(1, 24).optional(),
   supplier: line(0, 100).nullish(),
-  sku: line(1, 64).nullish(),
+  sku: z.string().normalize('NFKC').pipe(line(1, 64)).nullish(),
   /** Ids of uploaded pictures. */
   pictures: z.array(pictureId).max(MAX_GIFT_PICTURES).optional(),
   active: z.boolean().optional(),

@@ -32,6 +32,6 @@ test('every scene can be drawn', async () => {
     const picture = await server.guest.call(getPicture, {
       params: { size: 'list', id: demoPictureId(scene, index % 24) },
     });
-    expect(await sharp(picture).metadata()).toMatchObject({ format: 'webp', width: 336 });
+    expect(await sharp(picture).metadata()).toMatchObject({ format: 'webp', width: 400 });
   }
 }, 120_000);

@@ -8,8 +8,8 @@ import { notFound, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { recipeOf } from './demo/pictures/scenes';
 
-/** A list shows a square of about 110 points at three pixels each; the detail fills a phone's width. */
-const sides: Record<PictureSize, number> = { list: 336, detail: 1080 };
+/** A list shows two squares across a phone; the detail fills its width. */
+const sides: Record<PictureSize, number> = { list: 400, detail: 1080 };
 const MAX_PIXELS = 50_000_000;
 const acceptedFormats = ['jpeg', 'png', 'webp'];
 

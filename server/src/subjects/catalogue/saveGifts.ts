@@ -19,7 +19,7 @@ const unknownMunicipality = problem(422, 'unknown_municipality', {
 });
 
 const skuTaken = problem(409, 'sku_taken', {
-  ja: 'この管理番号はほかの返礼品で使われています。',
+  ja: 'この返礼品コードはほかの返礼品で使われています。',
   en: 'Another gift already has this SKU.',
 });
 

@@ -1,0 +1,47 @@
+import type { GiftSummary } from '@hometown-tax/contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { PagedList } from '@/components/common';
+import { GridSkeleton } from '@/components/skeletons';
+import type { Pages } from '@/store/api';
+import { GiftCard } from './GiftCard';
+
+interface GiftGridProps {
+  pages: Pages<GiftSummary>;
+  /** What was asked for. The list returns to its top when this changes, and only then. */
+  query: unknown;
+  header: ReactNode;
+  empty: ReactNode;
+}
+
+/** Past this text size two columns would leave a few characters to a line. */
+const LARGE_TEXT = 1.4;
+
+// A tile's own padding makes up the page's margin, and half the gap between columns.
+const margins = { paddingHorizontal: 14, paddingBottom: 24 };
+
+export function GiftGrid({ pages, query, header, empty }: GiftGridProps): ReactElement {
+  const list = useRef<FlashListRef<GiftSummary>>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const columns = fontScale > LARGE_TEXT ? 1 : width < 600 ? 2 : 3;
+  const asked = JSON.stringify(query);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
+
+  return (
+    <PagedList
+      ref={list}
+      pages={pages}
+      numColumns={columns}
+      contentContainerStyle={margins}
+      renderItem={(gift) => <GiftCard gift={gift} tile={columns > 1} />}
+      header={<View className="px-1.5 pb-2">{header}</View>}
+      skeleton={
+        <View className="px-1.5">
+          <GridSkeleton />
+        </View>
+      }
+      empty={empty}
+    />
+  );
+}
