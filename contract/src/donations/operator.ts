@@ -60,7 +60,7 @@ const inOrder = rule<z.output<typeof period>>(
 export const donorReportRequest = period
   .extend({
     municipalityCode,
-    encoding: z.enum(['utf-8', 'cp932']).default('utf-8'),
+    encoding: z.enum(['utf-8', 'shift_jis']).default('utf-8'),
   })
   .check(inOrder);
 

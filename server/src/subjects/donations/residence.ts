@@ -12,6 +12,8 @@ const folded = (place: string): string =>
  */
 export function livesIn(address: PostalAddress, municipality: { prefecture: string; name: string }): boolean {
   if (address.prefecture !== municipality.prefecture) return false;
+  // A prefecture takes donations in its own name too.
+  if (municipality.name === municipality.prefecture) return true;
   const place = folded(address.city + address.line1).replace(new RegExp(`^${address.prefecture}`), '');
   const name = folded(municipality.name);
   const afterCounty = place.replace(/^[^区町]{1,5}?[郡島]/, '');

@@ -14,7 +14,7 @@ import { users } from '../accounts/tables';
 import { gifts, municipalities } from '../catalogue/tables';
 
 export interface ShippingTerms {
-  window: ShippingWindow | null;
+  window: ShippingWindow;
   parcelCount: number;
   temperature: Temperature;
   supplier: string | null;

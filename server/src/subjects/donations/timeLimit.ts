@@ -5,3 +5,6 @@ export const payByFrom = (start: Date): Date =>
 
 /** A refusal that we learn of after the time limit counts as made at the limit. */
 export const payByAfterFirstRefusal = (payBy: Date, now: Date): Date => payByFrom(now < payBy ? now : payBy);
+
+export const isOverdue = ({ payBy }: { payBy: Date | null }, now: Date): boolean =>
+  payBy !== null && payBy <= now;

@@ -1,3 +1,40 @@
+import { and, isNull } from 'drizzle-orm';
+import { anonymised, erasedWithDonor } from '../../platform/erasure';
 import type { Feature } from '../../platform/feature';
+import type { Sweep } from '../../platform/jobs/definitions';
+import { attemptIsSettled } from './attempts';
+import { dropOldKeys } from './idempotency';
+import { pageRoutes } from './pageRoutes';
+import { processorOf } from './processor';
+import { refundCharge } from './refunds';
+import { idempotencyRecords, paymentAttempts } from './tables';
+import { unmatchedChargeRoutes } from './unmatchedCharges';
 
-export const paymentsFeature: Feature = { name: 'payments' };
+const dropOwnerlessAttempts: Sweep = {
+  name: 'ownerless payment attempts',
+  everySeconds: 60,
+  async run({ db }) {
+    await db.delete(paymentAttempts).where(and(isNull(paymentAttempts.userId), attemptIsSettled));
+  },
+};
+
+export const paymentsFeature: Feature = {
+  name: 'payments',
+  routes: [...pageRoutes, ...unmatchedChargeRoutes],
+  jobs: [refundCharge],
+  sweeps: [dropOldKeys, dropOwnerlessAttempts],
+  erasure: [
+    anonymised(paymentAttempts, paymentAttempts.userId, {
+      id: 'keep',
+      status: 'keep',
+      createdAt: 'keep',
+      checkAt: 'keep',
+      userId: 'clear',
+      donationId: 'clear',
+      challengeUrl: 'clear',
+    }),
+    erasedWithDonor(idempotencyRecords),
+  ],
+  // A broken adapter stops the start, rather than the first payment.
+  start: async (services) => void (await processorOf(services)),
+};

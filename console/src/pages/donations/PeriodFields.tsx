@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { TextField } from '@/parts';
+import { useTexts } from './texts';
+
+export function PeriodFields(): ReactElement {
+  const t = useTexts();
+  return (
+    <div className="grid grid-cols-2 gap-4">
+      <TextField name="from" label={t('from')} type="date" />
+      <TextField name="to" label={t('to')} type="date" />
+    </div>
+  );
+}

@@ -1,0 +1,77 @@
+import { defineTexts } from '@/i18n';
+
+export const titles = {
+  donations: { ja: '寄附', en: 'Donations' },
+  donorReport: { ja: '寄附者リスト', en: 'Donor report' },
+  chargeCheck: { ja: '決済の照合', en: 'Charge check' },
+};
+
+export const useTexts = defineTexts('donations', {
+  ...titles,
+  receiptNo: { ja: '受付番号', en: 'Receipt number' },
+  state: { ja: '状態', en: 'State' },
+  gift: { ja: '返礼品', en: 'Gift' },
+  municipality: { ja: '自治体', en: 'Municipality' },
+  quantity: { ja: '数量', en: 'Quantity' },
+  amount: { ja: '金額', en: 'Amount' },
+  createdAt: { ja: '申込日時', en: 'Applied' },
+  paidAt: { ja: '決済日時', en: 'Paid on' },
+  payBy: { ja: '支払期限', en: 'Pay by' },
+  paymentRef: { ja: '決済番号', en: 'Payment reference' },
+  oneStop: { ja: 'ワンストップ特例', en: 'One-stop form' },
+  requested: { ja: '希望する', en: 'Requested' },
+  notRequested: { ja: '希望しない', en: 'Not requested' },
+  cancelledAt: { ja: 'キャンセル日時', en: 'Cancelled on' },
+  cancelReason: { ja: 'キャンセル理由', en: 'Cancelled by' },
+  by_donor: { ja: '寄附者の希望', en: 'The donor' },
+  by_operator: { ja: '担当者の操作', en: 'An operator' },
+  by_expired: { ja: '支払期限切れ', en: 'The time limit' },
+  by_account_deleted: { ja: '退会', en: "The account's deletion" },
+  refund: { ja: '返金', en: 'Refund' },
+  refund_due: { ja: '手続き中', en: 'In progress' },
+  refund_done: { ja: '完了', en: 'Done' },
+  details: { ja: '申込内容', en: 'Details' },
+  timeline: { ja: '配送状況', en: 'Shipment' },
+  noDonations: {
+    ja: '該当する寄附はありません。受付番号や状態をご確認ください。',
+    en: 'No donation matches. Check the receipt number and the state.',
+  },
+  cancelDonation: { ja: '寄附をキャンセル', en: 'Cancel donation' },
+  cancelQuestion: { ja: '寄附 {{receiptNo}} をキャンセルしますか？', en: 'Cancel donation {{receiptNo}}?' },
+  cancelEffects: {
+    ja: '決済済みの場合は全額を返金し、ポイントを取り消します。元には戻せません。',
+    en: 'Any payment is refunded in full and its points are reversed. This cannot be undone.',
+  },
+  cancelled: { ja: '{{receiptNo}} をキャンセルしました。', en: '{{receiptNo}} is cancelled.' },
+  cancelRequested: {
+    ja: '事業者へ出荷依頼済みです。出荷を止められたら、配送デスクの「要対応」で承認してください。',
+    en: 'The supplier has this order. Once they have stopped it, approve the request under "Needs attention" at the shipment desk.',
+  },
+  donorReportLead: {
+    ja: '受領証明書やワンストップ特例申請書の送付用に、決済済みの寄附を自治体ごとに出力します。',
+    en: "One municipality's paid donations, so that it can send receipts and one-stop forms.",
+  },
+  from: { ja: '決済日（開始）', en: 'Paid from' },
+  to: { ja: '決済日（終了）', en: 'Paid until' },
+  encoding: { ja: '文字コード', en: 'Encoding' },
+  audited: {
+    ja: '氏名と住民票住所を含むため、出力は監査ログに記録されます。',
+    en: 'The file holds names and registered addresses, so each download goes into the audit log.',
+  },
+  download: { ja: 'CSVをダウンロード', en: 'Download CSV' },
+  chargeCheckLead: {
+    ja: '決済代行会社の記録とデータベースを照合します。バックアップから復元したあとに実行してください。',
+    en: "Compares the card processor's charges with the database. Run it after restoring a backup.",
+  },
+  compare: { ja: '照合する', en: 'Compare' },
+  problem: { ja: '不一致', en: 'Problem' },
+  charge_lost: { ja: '決済が未記録', en: 'Charge not recorded' },
+  refund_lost: { ja: '返金が未記録', en: 'Refund not recorded' },
+  allMatch: { ja: 'この期間の決済はすべて一致しています。', en: 'Every charge in this period matches.' },
+  refundCharge: { ja: '返金する', en: 'Refund' },
+  refundQuestion: {
+    ja: '{{receiptNo}} の {{amount}} を返金しますか？',
+    en: 'Refund {{amount}} for {{receiptNo}}?',
+  },
+  refundQueued: { ja: '返金を受け付けました。', en: 'The refund is on its way.' },
+});

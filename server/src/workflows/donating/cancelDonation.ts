@@ -1,0 +1,62 @@
+import { type CancelReason, canMoveDonation } from '@hometown-tax/contract';
+import type { Tx } from '../../platform/database';
+import { found, problem } from '../../platform/problems';
+import type { Services } from '../../platform/services';
+import { reversePoints } from '../../subjects/campaigns/points';
+import { countSale } from '../../subjects/catalogue/sales';
+import { lockDonation, moveDonation, returnStock } from '../../subjects/donations/records';
+import { undoPayment } from '../../subjects/payments/refunds';
+import { cancelParcels } from '../../subjects/shipments/cancel';
+
+export type CancelOutcome = 'cancelled' | 'requested' | 'shipped';
+
+interface Cancellation {
+  reason: CancelReason;
+  /** The supplier has stopped the parcels that it holds, so this is no longer only a request. */
+  supplierAgreed?: true;
+}
+
+const donorErased = problem(409, 'donor_erased', {
+  ja: '寄附者のデータは削除済みのため、返金できません。',
+  en: "The donor's data has been erased, so there is no card to refund.",
+});
+
+/** Takes its own locks, and is safe to repeat. Only `cancelled` changes the donation. */
+export async function cancelDonation(
+  services: Services,
+  tx: Tx,
+  donationId: string,
+  { reason, supplierAgreed }: Cancellation,
+): Promise<CancelOutcome> {
+  const { donation } = found(await lockDonation(tx, donationId));
+  const { state, userId, giftId, paidAt } = donation;
+  if (state === 'cancelled') return 'cancelled';
+  if (!canMoveDonation(state, 'cancelled')) return 'shipped';
+  if (userId === null) throw donorErased();
+
+  if (paidAt) {
+    const outcome = await cancelParcels(services, tx, { id: donationId, userId }, { supplierAgreed });
+    if (outcome !== 'cancelled') return outcome;
+  }
+  await moveDonation(tx, donation, 'cancelled', { cancelledAt: services.clock.now(), cancelReason: reason });
+  await undoPayment(services, tx, donationId);
+  if (paidAt) await reversePoints(services, tx, donationId);
+  await returnStock(tx, donation);
+  if (paidAt) await countSale(tx, { giftId, paidAt, change: -1 });
+  return 'cancelled';
+}
+
+const alreadyShipped = problem(409, 'already_shipped', {
+  ja: '返礼品が発送済みのため、キャンセルできません。',
+  en: 'The gift has shipped, so this donation can no longer be cancelled.',
+});
+
+/** For a donor's or an operator's own request. */
+export async function cancelOrRefuse(
+  services: Services,
+  donationId: string,
+  reason: CancelReason,
+): Promise<void> {
+  const outcome = await services.transaction((tx) => cancelDonation(services, tx, donationId, { reason }));
+  if (outcome === 'shipped') throw alreadyShipped();
+}
