@@ -19,7 +19,7 @@ export function succeeds(program, args) {
 }
 
 /**
- * Runs the npm that started this script, so that no shell is needed on Windows.
+ * Runs the npm that started this script.
  * @param {string[]} args
  * @returns {boolean}
  */

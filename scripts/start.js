@@ -1,5 +1,5 @@
 import { runTask } from './bootstrap.js';
 
 runTask('build', []);
-// The server runs in this process, so that it gets the signals and arguments that npm passes on.
+// npm's shell is replaced by this process, and the server runs in it, so a signal to npm reaches the server.
 await import(new URL('../dist/server.js', import.meta.url).href);

@@ -86,9 +86,9 @@ const skuCell = z
 const blankIs = <Blank, Value>(
   blank: Blank,
   cell: z.ZodType<Value, string>,
-): z.ZodOptional<z.ZodType<Value | Blank>> =>
+): z.ZodOptional<z.ZodType<Value | Blank, string>> =>
   z
-    .preprocess((text) => (text === '' ? null : text), cell.nullable())
+    .preprocess((text: string) => (text === '' ? null : text), cell.nullable())
     .transform((value) => value ?? blank)
     .optional();
 
