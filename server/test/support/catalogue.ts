@@ -25,3 +25,15 @@ export const GIFT_FIELDS = {
 /** Lists a gift as the operator. */
 export const createGift = (server, overrides = {}) =>
   server.operator.call(createGiftEndpoint, { body: { ...GIFT_FIELDS, ...overrides } });
+
+/** Every item of a public list, page after page. */
+export async function allPages(server, endpoint, query = {}) {
+  const items = [];
+  let page;
+  do {
+    const reply = await server.guest.call(endpoint, { query: { ...query, page } });
+    items.push(...reply.items);
+    page = reply.nextPage;
+  } while (page);
+  return items;
+}

@@ -5,7 +5,7 @@ import {
   foodSpellings,
   lookalikeWords,
   municipalityReadings,
-  prefectureNames,
+  placeNames,
   prefectureOfReading,
   tagFor,
   tagOfSenses,
@@ -20,7 +20,7 @@ const isUnambiguous = (spelling: string): boolean =>
 
 const findParts = wordFinder([
   ...[...foodSpellings].filter((spelling) => spelling.length > 1 && isUnambiguous(spelling)),
-  ...prefectureNames,
+  ...placeNames,
   ...lookalikeWords,
 ]);
 
@@ -46,32 +46,27 @@ function knownWord(word: string): Demand | undefined {
   );
 }
 
-/** Beside a food, 米 is part of a name (米焼酎); after a prefecture it is the category (新潟県産米). */
-function partOfCompound(part: string, afterPrefecture: boolean): Demand[] {
-  const word = afterPrefecture
-    ? part.replace(/^産?の?/, '')
-    : part.replace(/^の(?![ぁ-ん])|(?<![ぁ-ん])の$/g, '');
+/** Beside a food, 米 is part of a name (米焼酎); after a place it is the category (新潟県産米). */
+function partOfCompound(part: string, afterPlace: boolean): Demand[] {
+  const word = afterPlace ? part.replace(/^産?の?/, '') : part.replace(/^の(?![ぁ-ん])|(?<![ぁ-ん])の$/g, '');
   if (word === '') return [];
-  return [(afterPrefecture || isUnambiguous(word) ? foodOrCategory(word) : undefined) ?? word];
+  return [(afterPlace || isUnambiguous(word) ? foodOrCategory(word) : undefined) ?? word];
 }
 
 /** Japanese is often typed without spaces: 北海道産帆立貝柱 asks for 北海道, scallop and 貝柱. */
 function compound(word: string): Demand[] {
   const demands: Demand[] = [];
   let position = 0;
-  let afterPrefecture = false;
+  let afterPlace = false;
   for (const part of findParts(word)) {
     if (part.start < position) continue;
-    demands.push(...partOfCompound(word.slice(position, part.start), afterPrefecture));
+    demands.push(...partOfCompound(word.slice(position, part.start), afterPlace));
     demands.push(foodOrCategory(part.word) ?? part.word);
     position = part.end;
-    afterPrefecture = prefectureNames.has(part.word);
+    afterPlace = placeNames.has(part.word);
   }
   if (position === 0) return [word];
-  const rest = word.slice(position);
-  // 京都市 and 長野原町 are municipalities, not a prefecture and something else.
-  if (afterPrefecture && demands.length === 1 && /[市区町村]$/.test(rest)) return [word];
-  return [...demands, ...partOfCompound(rest, afterPrefecture)];
+  return [...demands, ...partOfCompound(word.slice(position), afterPlace)];
 }
 
 /** Everything that the typed keywords ask for. A gift must meet all of it. */

@@ -66,7 +66,11 @@ export const prefectureOfReading = new Map(
   ),
 );
 
-export const prefectureNames = new Set([
+/** A municipality's name counts without its suffix when that is long enough not to be a common word. */
+export const placeNames = new Set([
+  ...municipalityPlaces
+    .flatMap(({ name }) => (/^\p{sc=Han}{4,}$/u.test(name) ? [name, name.slice(0, -1)] : [name]))
+    .map(fold),
   ...prefecturePlaces.map(({ name }) => fold(name)),
   ...prefectureOfReading.values(),
 ]);

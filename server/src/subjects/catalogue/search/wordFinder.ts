@@ -9,7 +9,7 @@ export function wordFinder(words: Iterable<string>): (text: string) => Occurrenc
   const byInitial = new Map<string, string[]>();
   for (const word of [...new Set(words)].sort((a, b) => b.length - a.length)) {
     const initial = word.charAt(0);
-    byInitial.set(initial, [...(byInitial.get(initial) ?? []), word]);
+    if (!byInitial.get(initial)?.push(word)) byInitial.set(initial, [word]);
   }
   return (text) => {
     const found: Occurrence[] = [];

@@ -1,0 +1,58 @@
+import { categories, prefectures } from '@hometown-tax/contract';
+import { expect, test } from 'vitest';
+import { municipalityPlaces } from '../../src/subjects/catalogue/places';
+import { foods } from '../../src/subjects/catalogue/search/foods';
+import { termsOfGift } from '../../src/subjects/catalogue/search/giftTerms';
+import { demandsOf } from '../../src/subjects/catalogue/search/keywords';
+import {
+  foodSenses,
+  foodTags,
+  municipalityReadings,
+  tagFor,
+} from '../../src/subjects/catalogue/search/vocabulary';
+
+const rows = categories.flatMap((category) => foods[category].map((food) => [category, ...food]));
+
+function finds(q, gift, place = municipalityPlaces[0]) {
+  const { tags, words } = termsOfGift(gift, place);
+  return demandsOf(q).every((demand) => (typeof demand === 'number' ? tags : words).includes(demand));
+}
+
+test("each of a food's names finds a title with any of its spellings, and so does its parent", () => {
+  const misses = rows.flatMap(([category, english, japanese, kindOf]) => {
+    const spellings = japanese.replaceAll('?', '').split(' ');
+    const keywords = [...english.split(', '), ...spellings, ...(kindOf ? [kindOf] : [])];
+    return spellings.flatMap((title) =>
+      keywords.filter((q) => !finds(q, { title, category })).map((q) => `${q} → ${title}`),
+    );
+  });
+  expect(misses).toEqual([]);
+});
+
+test('every municipality finds its gifts by its name, alone or after its prefecture', () => {
+  const gift = { title: '品', category: 'other' };
+  const misses = municipalityPlaces.flatMap((place) =>
+    [place.name, place.name.slice(0, -1), place.prefecture + place.name, place.reading].filter(
+      (q) => !finds(q, gift, place),
+    ),
+  );
+  expect(misses).toEqual([]);
+});
+
+test('no two tags collide', () => {
+  const tags = [
+    tagFor.anyGift,
+    ...categories.map(tagFor.category),
+    ...prefectures.map(tagFor.prefecture),
+    ...municipalityPlaces.map(({ code }) => tagFor.municipality(code)),
+    ...[...municipalityReadings].map(tagFor.reading),
+    ...[...new Set([...foodSenses.values()].map((senses) => senses.map(({ id }) => id).join()))].map((ids) =>
+      tagFor.foods(ids.split(',')),
+    ),
+  ];
+  expect(new Set(tags).size).toBe(tags.length);
+});
+
+test('a food is a kind only of foods in the table', () => {
+  expect(rows.filter(([, , , kindOf]) => kindOf && !foodTags.has(kindOf))).toEqual([]);
+});
