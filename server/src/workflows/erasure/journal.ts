@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs';
+import { mkdir, open, readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Settings } from '../../platform/settings';
+import type { DeletionRequest } from './tables';
+
+// The record of deletions that restoring a database backup cannot take back. Each event is one empty file
+// named by ids and a time, so writing it is atomic, safe to repeat and safe from many processes.
+
+/** Each outranks those before it. */
+const events = ['requested', 'undone', 'erased'] as const;
+type JournalEvent = (typeof events)[number];
+
+export interface JournalEntry extends DeletionRequest {
+  event: JournalEvent;
+}
+
+const ENTRY_NAME = /^([\da-f-]{36})\.([\da-f-]{36})\.(\d+)\.(requested|undone|erased)$/;
+
+const folderOf = (settings: Settings): string => join(settings.DATA_DIR, 'deletions');
+
+const fileOf = (settings: Settings, request: DeletionRequest, event: JournalEvent): string =>
+  join(folderOf(settings), [request.userId, request.id, request.requestedAt.getTime(), event].join('.'));
+
+export async function note(settings: Settings, request: DeletionRequest, event: JournalEvent): Promise<void> {
+  await mkdir(folderOf(settings), { recursive: true, mode: 0o700 });
+  await writeFile(fileOf(settings, request, event), '');
+  const folder = await open(folderOf(settings));
+  await folder.sync().finally(() => folder.close());
+}
+
+export const isNoted = (settings: Settings, request: DeletionRequest, event: JournalEvent): boolean =>
+  existsSync(fileOf(settings, request, event));
+
+/** Every request with what last became of it, oldest first. */
+export async function readJournal(settings: Settings): Promise<JournalEntry[]> {
+  const names = existsSync(folderOf(settings)) ? await readdir(folderOf(settings)) : [];
+  const entries = names.flatMap((name): JournalEntry[] => {
+    const [, userId, id, time, event] = ENTRY_NAME.exec(name) ?? [];
+    return userId && id
+      ? [{ id, userId, requestedAt: new Date(Number(time)), event: event as JournalEvent }]
+      : [];
+  });
+  entries.sort(
+    (a, b) =>
+      a.requestedAt.getTime() - b.requestedAt.getTime() || events.indexOf(a.event) - events.indexOf(b.event),
+  );
+  return [...new Map(entries.map((entry) => [entry.id, entry])).values()];
+}
