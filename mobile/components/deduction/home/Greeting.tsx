@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/common';
+import { useDonor } from '@/store/session';
+
+export function Greeting({ children }: { children?: ReactNode }): ReactElement {
+  const { t } = useTranslation(['deduction', 'common']);
+  const donor = useDonor();
+  return (
+    <View className="flex-row flex-wrap items-center gap-3 pt-2">
+      <View className="min-w-28 flex-1">
+        <Text variant="small" tone="muted">
+          {t(donor ? 'home.hello' : 'home.welcome')}
+        </Text>
+        <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
+          {donor ? t('home.name', { name: donor.displayName }) : t('common:appName')}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { type Dashboard, getDashboard, japanYear, previewPaymentWarnings } from '@hometown-tax/contract';
+import { defineQuery, skipToken } from '../api';
+import { useServerNow } from '../serverTime';
+import { useSignedIn } from '../session';
+import type { Read } from './read';
+
+const dashboardQuery = defineQuery(getDashboard, { tags: ['Dashboard'], offline: true });
+
+export const paymentWarningsQuery = defineQuery(previewPaymentWarnings);
+
+/** Without a year it is the server's current one, so every view of the balance shares one reply. */
+export function useDashboard(year?: number): Read<Dashboard> {
+  return dashboardQuery.useQuery(useSignedIn() ? { query: { year } } : skipToken);
+}
+
+export const useCurrentYear = (): number => japanYear(useServerNow());
