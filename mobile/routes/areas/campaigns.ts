@@ -1,3 +1,5 @@
+import { Campaign } from '@/components/campaigns/Campaign';
+import { Points } from '@/components/campaigns/Points';
 import type { Area } from '../area';
 
 export type CampaignsParams = {
@@ -5,4 +7,9 @@ export type CampaignsParams = {
   Points: undefined;
 };
 
-export const campaignsArea: Area<CampaignsParams> = { screens: {} };
+export const campaignsArea: Area<CampaignsParams> = {
+  screens: {
+    Campaign: { component: Campaign, path: 'campaigns/:campaignId' },
+    Points: { component: Points, path: 'points', donorOnly: true },
+  },
+};

@@ -2,10 +2,16 @@ import type { NotificationTarget } from '@hometown-tax/contract';
 
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
-/** A push that `arrived` while the app was open, or one that the donor `opened` from outside it. */
-export type PushEvent =
-  | { kind: 'arrived'; title: string; body: string; target: NotificationTarget }
-  | { kind: 'opened'; target: NotificationTarget };
+/** A push that came while the app was open. */
+export interface ArrivedPush {
+  kind: 'arrived';
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+/** `opened` is a tap on a push outside the app. */
+export type PushEvent = ArrivedPush | { kind: 'opened'; target: NotificationTarget };
 
 export type PushHandler = (event: PushEvent) => void;
 
