@@ -52,7 +52,7 @@ export const createParcelExport = endpoint({
   path: '/operator/shipments/exports',
   access: 'operator',
   summary: 'Hand due parcels to their supplier: they become preparing and are left out next time',
-  body: z.object({ supplier: z.string().max(200).optional(), dueBy: day.optional() }),
+  body: z.object({ supplier: line(1, 200).optional(), dueBy: day.optional() }),
   reply: parcelExport,
 });
 
@@ -71,6 +71,6 @@ export const downloadParcelExport = endpoint({
   access: 'operator',
   summary: "An audited CSV, for label software, of an export's parcels that are still to ship",
   params: idParams,
-  query: z.object({ encoding: z.enum(['utf-8', 'cp932']).default('utf-8') }),
+  query: z.object({ encoding: z.enum(['utf-8', 'shift_jis']).default('utf-8') }),
   reply: 'file',
 });

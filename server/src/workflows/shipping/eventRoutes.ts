@@ -12,15 +12,9 @@ import { operatorDonationReply } from '../donating/donationReply';
 import { retractionMessage } from './messages';
 import { noticeOf } from './notices';
 import { reconcile } from './reconcile';
-import { recordEvents, type EventResult } from './recordEvents';
+import { problemIn, recordEvents } from './recordEvents';
 import { lockParcel } from './records';
-import { donationCancelled, donationNotPaid } from './refusals';
-
-/** Why a result is neither applied nor a harmless repeat. */
-export function problemIn(result: EventResult): Problem | undefined {
-  if (result === 'set_aside') return donationNotPaid();
-  return result instanceof Problem ? result : undefined;
-}
+import { donationCancelled } from './refusals';
 
 const addEvent = handle(addShipmentEvent, async ({ services, params, body }) => {
   const [row] = await services.db

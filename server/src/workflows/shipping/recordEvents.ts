@@ -1,6 +1,6 @@
 import type { EventOutcome } from '@hometown-tax/contract';
 import type { Tx } from '../../platform/database';
-import type { Problem } from '../../platform/problems';
+import { Problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { raiseAttention } from '../../subjects/shipments/attention';
 import { insertMany } from '../../subjects/shipments/bulk';
@@ -8,9 +8,15 @@ import { shipmentEvents } from '../../subjects/shipments/tables';
 import { takeReport, type EventReport, type Intake } from './intake';
 import { reconcile } from './reconcile';
 import { lockRecords, readRecords, type ShipmentRecords } from './records';
-import { donorErased } from './refusals';
+import { donationNotPaid, donorErased } from './refusals';
 
 export type EventResult = EventOutcome | Problem;
+
+/** Why a result is neither applied nor a harmless repeat. */
+export function problemIn(result: EventResult): Problem | undefined {
+  if (result === 'set_aside') return donationNotPaid();
+  return result instanceof Problem ? result : undefined;
+}
 
 function takeReports(
   services: Services,

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addDays,
+  createParcelExport,
+  downloadParcelExport,
+  EXPORT_LEAD_DAYS,
+  japanDay,
+  listExportableSuppliers,
+  listParcelExports,
+  MAX_EXPORTED_PARCELS,
+  PAGE_SIZE,
+} from '@hometown-tax/contract';
+import { and, count, eq, gt, lte, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Tx } from '../../platform/database';
+import { handle } from '../../platform/http';
+import { newestFirst, pageOf, readCursor } from '../../platform/paging';
+import { found } from '../../platform/problems';
+import type { Services } from '../../platform/services';
+import { recordAudit } from '../../subjects/operations/audit';
+import { isAnyOf } from '../../subjects/shipments/bulk';
+import { isExportable, parcelExports, parcels } from '../../subjects/shipments/tables';
+import { labelFile, labelsOf } from './exportFile';
+import { recordEventsOn } from './recordEvents';
+import { lockRecords } from './records';
+import { nothingToExport } from './refusals';
+
+const BATCH_SIZE = 500;
+
+type ExportRow = typeof parcelExports.$inferSelect;
+
+const dueByOr = (given: string | undefined, { clock }: Services): string =>
+  given ?? addDays(japanDay(clock.now()), EXPORT_LEAD_DAYS);
+
+const listSuppliers = handle(listExportableSuppliers, async ({ services, query }) => {
+  const after = readCursor(query.page, z.string());
+  const rows = await services.db
+    .select({ supplier: parcels.supplier, parcelCount: count(), firstDueTo: sql<string>`min(${parcels.dueTo})::text` })
+    .from(parcels)
+    .where(
+      and(
+        isExportable,
+        lte(parcels.dueFrom, dueByOr(query.dueBy, services)),
+        after === undefined ? undefined : gt(parcels.supplier, after),
+        query.q ? sql`strpos(lower(${parcels.supplier}), lower(${query.q})) > 0` : undefined,
+      ),
+    )
+    .groupBy(parcels.supplier)
+    .orderBy(parcels.supplier)
+    .limit(PAGE_SIZE + 1);
+  return pageOf(rows, ({ supplier }) => supplier);
+});
+
+/** Adds to the export those of the candidates that are still exportable once locked, and says how many. */
+async function handOver(
+  services: Services,
+  tx: Tx,
+  batch: ExportRow,
+  candidates: readonly { id: string; donationId: string }[],
+): Promise<number> {
+  const records = await lockRecords(services, tx, candidates.map(({ donationId }) => donationId));
+  await tx.insert(parcelExports).values(batch).onConflictDoNothing();
+  const taken = await tx
+    .update(parcels)
+    .set({ exportId: batch.id })
+    .where(and(isAnyOf(parcels.id, candidates.map(({ id }) => id)), isExportable))
+    .returning({ parcel: parcels.id, donationId: parcels.donationId });
+  await recordEventsOn(services, tx, records, taken.map((row) => ({ ...row, status: 'preparing', source: 'export' })));
+  await tx.update(parcelExports).set({ parcelCount: batch.parcelCount + taken.length }).where(eq(parcelExports.id, batch.id));
+  return taken.length;
+}
+
+const createExport = handle(createParcelExport, async ({ services, body }) => {
+  const batch: ExportRow = {
+    id: randomUUID(),
+    supplier: body.supplier ?? null,
+    dueBy: dueByOr(body.dueBy, services),
+    parcelCount: 0,
+    createdAt: services.clock.now(),
+  };
+  const candidates = await services.db
+    .select({ id: parcels.id, donationId: parcels.donationId })
+    .from(parcels)
+    .where(and(isExportable, lte(parcels.dueFrom, batch.dueBy), body.supplier ? eq(parcels.supplier, body.supplier) : undefined))
+    .orderBy(parcels.supplier, parcels.dueFrom)
+    .limit(MAX_EXPORTED_PARCELS);
+  // Short transactions, so that no donor waits long for their lock.
+  for (let start = 0; start < candidates.length; start += BATCH_SIZE) {
+    const slice = candidates.slice(start, start + BATCH_SIZE);
+    batch.parcelCount += await services.transaction((tx) => handOver(services, tx, batch, slice));
+  }
+  if (batch.parcelCount === 0) throw nothingToExport();
+  return batch;
+});
+
+const listExports = handle(listParcelExports, async ({ services, query }) => {
+  const { where, orderBy, limit } = newestFirst(query.page, parcelExports.createdAt, parcelExports.id);
+  const rows = await services.db
+    .select()
+    .from(parcelExports)
+    .where(and(gt(parcelExports.parcelCount, 0), where))
+    .orderBy(...orderBy)
+    .limit(limit);
+  return pageOf(rows, (row) => [row.createdAt, row.id]);
+});
+
+const download = handle(downloadParcelExport, async ({ services, operator, params, query }) => {
+  const batch = found((await services.db.select().from(parcelExports).where(eq(parcelExports.id, params.id)))[0]);
+  const labels = await labelsOf(services, batch.id);
+  const file = labelFile(`parcels-${japanDay(batch.createdAt)}-${batch.id.slice(0, 8)}.csv`, labels, query.encoding);
+  await recordAudit(services, services.db, operator, {
+    action: 'export_parcels',
+    subject: `${batch.supplier ?? '*'} ${batch.dueBy} ${batch.id.slice(0, 8)}`,
+    rowCount: labels.length,
+  });
+  return file;
+});
+
+export const exportRoutes = [listSuppliers, createExport, listExports, download];

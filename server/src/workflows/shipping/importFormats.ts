@@ -1,0 +1,63 @@
+import type { Carrier } from '@hometown-tax/contract';
+import type { TableFormat } from '../../platform/csv';
+
+export type ImportColumn = 'reference' | 'status' | 'carrier' | 'trackingNo' | 'date' | 'time';
+
+export interface ImportFormat extends TableFormat<ImportColumn> {
+  /** The carrier whose label software writes it. Its rows mean "shipped". */
+  labelsOf?: Carrier;
+}
+
+const statusHeadings = ['status', '配送状況', 'ステータス', '状況', '状態'];
+const labelHeadings = { status: statusHeadings, carrier: [], time: [] };
+
+const template: ImportFormat = {
+  headings: {
+    reference: ['reference', 'receiptNo', 'receipt number', '受付番号', '管理番号', 'お客様管理番号', 'お客様側管理番号'],
+    status: statusHeadings,
+    carrier: ['carrier', '配送業者', '配送会社', '運送会社'],
+    trackingNo: [
+      ...['carrierTrackingNo', 'trackingNo', 'tracking number', '追跡番号', '伝票番号', '送り状番号'],
+      ...['お問い合わせ番号', 'お問い合せ送り状No', 'お問い合わせ送り状No'],
+    ],
+    date: ['occurredAt', 'date', '日時', '日付', '出荷日', '発送日'],
+    time: ['time', '時刻', '時間'],
+  },
+  required: ['reference', 'status'],
+};
+
+const b2Cloud: ImportFormat = {
+  labelsOf: 'yamato',
+  headings: { ...labelHeadings, reference: ['お客様管理番号'], trackingNo: ['伝票番号'], date: ['出荷予定日'] },
+  required: ['reference', 'trackingNo'],
+  headerless: {
+    positions: { reference: 0, trackingNo: 3, date: 4 },
+    // 送り状種類 and クール区分 are codes of one character, and 出荷予定日 follows the number.
+    isRow: ([, kind = '', cool = '', , date = '']) =>
+      /^\w$/.test(kind.normalize('NFKC').trim()) && cool.trim().length <= 1 && /\d/.test(date.normalize('NFKC')),
+  },
+};
+
+const eHiden: ImportFormat = {
+  labelsOf: 'sagawa',
+  headings: {
+    ...labelHeadings,
+    reference: ['お客様管理番号', 'お客様管理ナンバー'],
+    trackingNo: ['お問い合せ送り状No', 'お問い合わせ送り状No', 'お問合せ送り状No'],
+    date: ['出荷日', '出荷日時'],
+  },
+  required: ['reference', 'trackingNo'],
+};
+
+const yuPri: ImportFormat = {
+  labelsOf: 'japan_post',
+  headings: {
+    ...labelHeadings,
+    reference: ['お客様側管理番号'],
+    trackingNo: ['お問い合わせ番号', 'お問い合せ番号'],
+    date: ['発送日', '仮引受確定作業年月日', '発送予定日'],
+  },
+  required: ['reference', 'trackingNo'],
+};
+
+export const importFormats = [b2Cloud, eHiden, yuPri, template] as const;
