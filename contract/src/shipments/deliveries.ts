@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { temperature } from '../catalogue/shipping';
-import { endpoint, id, idParams, listOf, pageQuery, paragraph } from '../core';
+import { endpoint, id, idParams, listOf, pageQuery, paragraph, prefecture } from '../core';
 import { awayPeriod, delivery, parcel, parcelSummary } from './parcel';
 import { problemKind, timeSlot } from './vocabulary';
 
@@ -12,7 +12,7 @@ export type DeliveryList = z.output<typeof deliveryList>;
 export const listedDelivery = parcelSummary.extend({
   giftTitle: z.string(),
   giftImage: z.string().nullable(),
-  municipalityName: z.string(),
+  municipality: z.object({ name: z.string(), nameEn: z.string(), prefecture }),
   /** The month it is expected or arrived in, as `2027-01`. */
   month: z.string(),
 });
@@ -55,7 +55,7 @@ export const getParcel = endpoint({
 
 /** What is left out stays as it is. */
 export const preferenceChanges = z.object({
-  addressId: id.optional(),
+  addressId: id.nullish(),
   timeSlot: timeSlot.optional(),
   awayPeriods: z.array(awayPeriod).max(MAX_AWAY_PERIODS).optional(),
   includeLaterParcels: z.boolean().optional(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addressFields } from '../accounts/addresses';
+import { addressFields, type AddressFields } from '../accounts/addresses';
 import { temperature } from '../catalogue/shipping';
 import { day, id, rule, timestamp } from '../core';
 import { carrier, parcelEnding, parcelStatus, shipmentStatus, timeSlot } from './vocabulary';
@@ -35,6 +35,9 @@ export const awayPeriod = z
     ),
   );
 export type AwayPeriod = z.output<typeof awayPeriod>;
+
+export const isSameAddress = (a: AddressFields, b: AddressFields): boolean =>
+  addressFields.keyof().options.every((field) => (a[field] ?? '') === (b[field] ?? ''));
 
 export const parcelPreferences = z.object({
   address: addressFields,

@@ -1,7 +1,17 @@
+import { Deliveries } from '@/components/shipments/Deliveries';
+import { ParcelPreferences } from '@/components/shipments/ParcelPreferences';
+import { ParcelProblem } from '@/components/shipments/ParcelProblem';
 import type { Area } from '../area';
 
 export type ShipmentsParams = {
-  ParcelPreferences: { donationId: string; parcelId: string };
+  ParcelPreferences: { parcelId: string };
+  ParcelProblem: { parcelId: string };
 };
 
-export const shipmentsArea: Area<ShipmentsParams> = { screens: {} };
+export const shipmentsArea: Area<ShipmentsParams> = {
+  tab: { component: Deliveries },
+  screens: {
+    ParcelPreferences: { component: ParcelPreferences, path: 'parcels/:parcelId/preferences', donorOnly: true },
+    ParcelProblem: { component: ParcelProblem, path: 'parcels/:parcelId/problem', donorOnly: true },
+  },
+};

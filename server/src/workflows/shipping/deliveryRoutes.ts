@@ -5,7 +5,7 @@ import { onlyRow, statement, type Db } from '../../platform/database';
 import { handle } from '../../platform/http';
 import { newestFirst, pageOf, readCursor } from '../../platform/paging';
 import { found } from '../../platform/problems';
-import { gifts, municipalities } from '../../subjects/catalogue/tables';
+import { gifts, municipalities, type MunicipalityRow } from '../../subjects/catalogue/tables';
 import { donations } from '../../subjects/donations/tables';
 import { dueDatesOf } from '../../subjects/shipments/rules/dueDates';
 import { parcels, type ParcelRow } from '../../subjects/shipments/tables';
@@ -22,7 +22,7 @@ interface ListedRow {
   parcel: ParcelRow;
   giftTitle: string;
   giftPicture: string | null;
-  municipalityName: string;
+  municipality: MunicipalityRow;
   expectedOn: string;
 }
 
@@ -32,7 +32,7 @@ const selectListed = (db: Db, where: SQL | undefined, orderBy: SQL[]): Promise<L
       parcel: parcels,
       giftTitle: donations.giftTitle,
       giftPicture: donations.giftPicture,
-      municipalityName: sql<string>`${municipalities.prefecture} || replace(${municipalities.name}, ${municipalities.prefecture}, '')`,
+      municipality: municipalities,
       expectedOn: sql<string>`${expectedOn}::text`,
     })
     .from(parcels)
@@ -78,7 +78,7 @@ const list = handle(listDeliveries, async ({ services: { db, clock }, donor, que
       ...summaryView(row.parcel, now),
       giftTitle: row.giftTitle,
       giftImage: row.giftPicture && picturePath(row.giftPicture, 'list'),
-      municipalityName: row.municipalityName,
+      municipality: row.municipality,
       month: monthOf(row, japanDay(now)),
     })),
   };

@@ -1,6 +1,7 @@
 import {
   changeParcelPreferences,
   getParcel,
+  isSameAddress,
   listParcelsToReaddress,
   readdressParcels,
 } from '@hometown-tax/contract';
@@ -14,7 +15,7 @@ import type { ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { isUnshipped, isWithSupplier } from '../../subjects/shipments/rules/parcelState';
 import { parcels, type ParcelRow } from '../../subjects/shipments/tables';
 import { parcelView, summaryView } from '../../subjects/shipments/views';
-import { changePreferences, isSameAddress, savedAddress, wantedPreferences } from './preferences';
+import { changePreferences, savedAddress, wantedPreferences } from './preferences';
 import { lockParcel, readParcel, type ParcelInRecord } from './records';
 import { donationCancelled, parcelAlreadyShipped } from './refusals';
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { AddressFields, ChangeCounts, ParcelPreferences } from '@hometown-tax/contract';
+import { isSameAddress, type AddressFields, type ChangeCounts, type ParcelPreferences } from '@hometown-tax/contract';
 import type { Db, Tx } from '../../platform/database';
 import type { Donor } from '../../platform/http';
 import { found } from '../../platform/problems';
@@ -16,14 +16,6 @@ type Changeable = Omit<ParcelRow, 'queue'>;
 /** What the donor wants: their open request if they have one. */
 export const wantedPreferences = (parcel: Changeable, key: DonorKey): ParcelPreferences =>
   key.open(parcel.requestedPreferences ?? parcel.preferences);
-
-const onLabel = (address: AddressFields): string[] => {
-  const { postalCode, prefecture, city, line1, line2, recipientName, phone } = address;
-  return [postalCode, prefecture, city, line1, line2 ?? '', recipientName, phone];
-};
-
-export const isSameAddress = (a: AddressFields, b: AddressFields): boolean =>
-  isDeepStrictEqual(onLabel(a), onLabel(b));
 
 const isSameDelivery = (a: ParcelPreferences, b: ParcelPreferences): boolean =>
   isSameAddress(a.address, b.address) &&

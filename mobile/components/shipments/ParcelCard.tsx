@@ -1,0 +1,68 @@
+import { formatDueDates, type Parcel } from '@hometown-tax/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Card, Icon, Text } from '@/components/common';
+import { useFormat } from '@/i18n';
+import { CarrierFacts } from './CarrierFacts';
+import { Destination } from './Destination';
+import { ParcelActions } from './ParcelActions';
+import { ParcelAlerts } from './ParcelAlerts';
+import { ParcelBadges } from './ParcelBadges';
+import { Timeline } from './Timeline';
+import { useParcelWords } from './useParcelWords';
+
+interface ParcelCardProps {
+  parcel: Parcel;
+  open: boolean;
+  /** Given where a donation has several parcels. */
+  onToggle?: () => void;
+}
+
+function Summary({ parcel, open, named }: { parcel: Parcel; open: boolean; named: boolean }): ReactElement {
+  const { t } = useTranslation('shipments');
+  const { language } = useFormat();
+  const { name, when } = useParcelWords(parcel);
+  // An open card's timeline says what has happened, so its head says what is expected.
+  const showsWindow = open && !parcel.endedAs && !parcel.shipsOn && !['delivered', 'returned'].includes(parcel.status);
+  const line = showsWindow ? t('parcel.due', { dates: formatDueDates(parcel, language) }) : when;
+  return (
+    <View className="flex-1 gap-1.5">
+      {named && <Text bold>{name || t('parcel.firstSending')}</Text>}
+      <ParcelBadges parcel={parcel} />
+      {line ? <Text variant="small">{line}</Text> : null}
+    </View>
+  );
+}
+
+export function ParcelCard({ parcel, open, onToggle }: ParcelCardProps): ReactElement {
+  const { t } = useTranslation('shipments');
+  const format = useFormat();
+  const summary = <Summary parcel={parcel} open={open} named={Boolean(onToggle)} />;
+  return (
+    <Card className="gap-4">
+      {onToggle ? (
+        <Pressable role="button" aria-expanded={open} onPress={onToggle} className="flex-row items-center gap-2 active:opacity-60">
+          {summary}
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
+        </Pressable>
+      ) : (
+        <View className="flex-row">{summary}</View>
+      )}
+      {open && (
+        <>
+          <ParcelAlerts parcel={parcel} />
+          <View className="gap-2.5">
+            <Timeline steps={parcel.steps} />
+            <Text variant="caption" tone="muted">
+              {t('parcel.updated', { time: format.dateTime(parcel.updatedAt) })}
+            </Text>
+          </View>
+          <CarrierFacts parcel={parcel} />
+          <Destination parcel={parcel} />
+          <ParcelActions parcel={parcel} />
+        </>
+      )}
+    </Card>
+  );
+}
