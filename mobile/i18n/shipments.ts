@@ -80,7 +80,8 @@ export const shipments = translations({
       addAway: '不在の期間を追加',
       removeAway: '不在期間{{number}}を削除',
       includeLater: '以降のお届け（{{count}}回分）にも適用する',
-      withSupplier: '発送の準備が始まっているため、変更はご依頼として承ります。結果はお知らせでお伝えします。',
+      withSupplier:
+        '発送の準備が始まっているため、変更はご依頼として承ります。結果はお知らせでお伝えします。',
       save: '変更を保存する',
       request: '変更を依頼する',
       changed: 'お届け内容を変更しました',
@@ -132,7 +133,8 @@ export const shipments = translations({
       holdNoLink: 'The slip left at your door says how to arrange redelivery.',
       redeliver: 'Arrange redelivery',
       problemNotice: 'The carrier is looking into it. Please check that the address is right.',
-      returnedNotice: 'It went back to the sender. We will find out whether it can be sent again, and tell you.',
+      returnedNotice:
+        'It went back to the sender. We will find out whether it can be sent again, and tell you.',
       reported: 'We have your report, and will tell you what we find.',
       cancelled: 'Cancelled',
       replaced: 'Replaced',
@@ -185,7 +187,8 @@ export const shipments = translations({
       removeAway: 'Remove period {{number}}',
       includeLater: 'Also for the {{count}} later parcels',
       includeLater_one: 'Also for the later parcel',
-      withSupplier: 'The supplier already has this order, so a change is a request. We will tell you their answer.',
+      withSupplier:
+        'The supplier already has this order, so a change is a request. We will tell you their answer.',
       save: 'Save changes',
       request: 'Request the change',
       changed: 'Delivery changed',

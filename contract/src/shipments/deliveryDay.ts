@@ -14,7 +14,10 @@ function dayFormat(parts: Intl.DateTimeFormatOptions): (day: string, language: L
   };
 }
 
-const withYear = { day: dayFormat({ year: 'numeric', day: 'numeric' }), month: dayFormat({ year: 'numeric' }) };
+const withYear = {
+  day: dayFormat({ year: 'numeric', day: 'numeric' }),
+  month: dayFormat({ year: 'numeric' }),
+};
 const withoutYear = { day: dayFormat({ day: 'numeric' }), month: dayFormat({}) };
 const withWeekday = dayFormat({ weekday: 'short', day: 'numeric' });
 
@@ -25,10 +28,14 @@ export const formatDeliveryDay = (day: string, language: Language): string =>
     : withWeekday(day, language);
 
 /** Takes `2027-01`. */
-export const formatDeliveryMonth = (month: string, language: Language): string => withYear.month(`${month}-01`, language);
+export const formatDeliveryMonth = (month: string, language: Language): string =>
+  withYear.month(`${month}-01`, language);
 
 /** A window as whole months where it is, and with each year said once. */
-export function formatDueDates({ dueFrom, dueTo }: { dueFrom: string; dueTo: string }, language: Language): string {
+export function formatDueDates(
+  { dueFrom, dueTo }: { dueFrom: string; dueTo: string },
+  language: Language,
+): string {
   const unit = dueFrom.endsWith('-01') && addDays(dueTo, 1).endsWith('-01') ? 'month' : 'day';
   const [from, to] = [withYear[unit](dueFrom, language), withYear[unit](dueTo, language)];
   if (from === to) return from;

@@ -10,7 +10,13 @@ import { addressesQuery } from '@/store/account';
 import { ChoiceCard } from './ChoiceCard';
 
 /** The parcel's own address, which may no longer be a saved one, or any saved address. */
-export function AddressChoice({ current, currentLabel }: { current: AddressFields; currentLabel: string }): ReactElement {
+export function AddressChoice({
+  current,
+  currentLabel,
+}: {
+  current: AddressFields;
+  currentLabel: string;
+}): ReactElement {
   const { t } = useTranslation('shipments');
   const navigation = useAppNavigation();
   const { field, fieldState } = useController<PreferenceChanges, 'addressId'>({ name: 'addressId' });
@@ -20,7 +26,8 @@ export function AddressChoice({ current, currentLabel }: { current: AddressField
   // An address that is added from here is the one wanted.
   const before = useRef(saved);
   useEffect(() => {
-    const added = before.current && saved?.find(({ id }) => !before.current?.some((known) => known.id === id));
+    const added =
+      before.current && saved?.find(({ id }) => !before.current?.some((known) => known.id === id));
     if (added) onChange(added.id);
     before.current = saved;
   }, [saved, onChange]);
@@ -42,7 +49,13 @@ export function AddressChoice({ current, currentLabel }: { current: AddressField
         ))}
       </View>
       <FieldError message={fieldState.error?.message} />
-      <Button compact variant="quiet" icon="add" label={t('preferences.addAddress')} onPress={() => navigation.navigate('AddressEditor')} />
+      <Button
+        compact
+        variant="quiet"
+        icon="add"
+        label={t('preferences.addAddress')}
+        onPress={() => navigation.navigate('AddressEditor')}
+      />
     </Section>
   );
 }

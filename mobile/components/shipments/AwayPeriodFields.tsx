@@ -1,4 +1,11 @@
-import { addDays, formatDeliveryDay, japanDay, MAX_AWAY_PERIODS, type DueDates, type PreferenceChanges } from '@hometown-tax/contract';
+import {
+  addDays,
+  formatDeliveryDay,
+  japanDay,
+  MAX_AWAY_PERIODS,
+  type DueDates,
+  type PreferenceChanges,
+} from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -29,8 +36,13 @@ export function AwayPeriodFields({ due }: { due: DueDates }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'awayPeriods' });
   const periods = useWatch({ control, name: 'awayPeriods' }) ?? [];
 
-  const days = [...new Set([...daysAround(due, today), ...periods.flatMap(({ from, to }) => [from, to])])].sort();
-  const options: Option<string>[] = days.map((value) => ({ value, label: formatDeliveryDay(value, language) }));
+  const days = [
+    ...new Set([...daysAround(due, today), ...periods.flatMap(({ from, to }) => [from, to])]),
+  ].sort();
+  const options: Option<string>[] = days.map((value) => ({
+    value,
+    label: formatDeliveryDay(value, language),
+  }));
   const suggested = later(addDays(today, 1), due.dueFrom);
 
   return (
@@ -47,16 +59,36 @@ export function AwayPeriodFields({ due }: { due: DueDates }): ReactElement {
         };
         return (
           <Card key={field.id} className="gap-3">
-            <Select label={t('preferences.awayFrom', { number })} options={options} value={from} onChange={setFrom} />
-            <SelectField name={`awayPeriods.${index}.to`} label={t('preferences.awayTo', { number })} options={options.filter(({ value }) => value >= from)} />
+            <Select
+              label={t('preferences.awayFrom', { number })}
+              options={options}
+              value={from}
+              onChange={setFrom}
+            />
+            <SelectField
+              name={`awayPeriods.${index}.to`}
+              label={t('preferences.awayTo', { number })}
+              options={options.filter(({ value }) => value >= from)}
+            />
             <View className="-mb-2 items-end">
-              <Button compact variant="dangerLink" label={t('preferences.removeAway', { number })} onPress={() => remove(index)} />
+              <Button
+                compact
+                variant="dangerLink"
+                label={t('preferences.removeAway', { number })}
+                onPress={() => remove(index)}
+              />
             </View>
           </Card>
         );
       })}
       {fields.length < MAX_AWAY_PERIODS && (
-        <Button compact variant="quiet" icon="add" label={t('preferences.addAway')} onPress={() => append({ from: suggested, to: suggested })} />
+        <Button
+          compact
+          variant="quiet"
+          icon="add"
+          label={t('preferences.addAway')}
+          onPress={() => append({ from: suggested, to: suggested })}
+        />
       )}
     </Section>
   );

@@ -13,7 +13,9 @@ export function CarrierFacts({ parcel }: { parcel: Parcel }): ReactElement | nul
   const { carrier, carrierTrackingNo, trackingUrl } = parcel;
   if (!carrier && !carrierTrackingNo) return null;
   const carrierName = carrier && carrierNames[carrier][language];
-  const label = carrierTrackingNo ? [carrierName, t('parcel.trackingNo')].filter(Boolean).join(' · ') : t('parcel.carrier');
+  const label = carrierTrackingNo
+    ? [carrierName, t('parcel.trackingNo')].filter(Boolean).join(' · ')
+    : t('parcel.carrier');
 
   return (
     <View className={`rounded-tile bg-field px-3.5 pt-2.5 ${trackingUrl ? '' : 'pb-2.5'}`}>
@@ -27,11 +29,24 @@ export function CarrierFacts({ parcel }: { parcel: Parcel }): ReactElement | nul
           </Text>
         </View>
         {carrierTrackingNo && (
-          <IconButton bare icon="copy-outline" tone="accent" label={t('parcel.copyTrackingNo')} onPress={() => copyText(carrierTrackingNo)} />
+          <IconButton
+            bare
+            icon="copy-outline"
+            tone="accent"
+            label={t('parcel.copyTrackingNo')}
+            onPress={() => copyText(carrierTrackingNo)}
+          />
         )}
       </View>
       {trackingUrl && (
-        <Button compact variant="link" icon="open-outline" label={t('parcel.track')} onPress={() => openLink(trackingUrl)} className="max-w-full self-start" />
+        <Button
+          compact
+          variant="link"
+          icon="open-outline"
+          label={t('parcel.track')}
+          onPress={() => openLink(trackingUrl)}
+          className="max-w-full self-start"
+        />
       )}
     </View>
   );

@@ -17,7 +17,11 @@ export function ChoiceCard({ selected, onPress, children }: ChoiceCardProps): Re
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-card border p-3.5 active:opacity-70 ${selected ? 'border-accent' : 'border-line'}`}
     >
-      <Icon name={selected ? 'radio-button-on' : 'radio-button-off'} size={22} tone={selected ? 'accent' : 'muted'} />
+      <Icon
+        name={selected ? 'radio-button-on' : 'radio-button-off'}
+        size={22}
+        tone={selected ? 'accent' : 'muted'}
+      />
       <View className="flex-1">{children}</View>
     </Pressable>
   );

@@ -2,7 +2,15 @@ import { deliveryList, formatDeliveryMonth, type DeliveryList } from '@hometown-
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, PagedList, Screen, SignInPrompt, Text, useRefetchOnFocus, WorkListBand } from '@/components/common';
+import {
+  EmptyState,
+  PagedList,
+  Screen,
+  SignInPrompt,
+  Text,
+  useRefetchOnFocus,
+  WorkListBand,
+} from '@/components/common';
 import { useFormat } from '@/i18n';
 import { openTab } from '@/routes/navigation';
 import { useSignedIn } from '@/store/session';

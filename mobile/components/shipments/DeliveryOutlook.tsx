@@ -10,7 +10,11 @@ import { TemperatureBadge } from './TemperatureBadge';
 
 const NAMED_CLASHES = 3;
 
-function FreezerNote({ others }: { others: ReplyOf<typeof getDeliveryOutlook>['frozenDueThen'] }): ReactElement {
+function FreezerNote({
+  others,
+}: {
+  others: ReplyOf<typeof getDeliveryOutlook>['frozenDueThen'];
+}): ReactElement {
   const { t } = useTranslation('shipments');
   const { language } = useFormat();
   if (others.length === 0) {
@@ -21,7 +25,12 @@ function FreezerNote({ others }: { others: ReplyOf<typeof getDeliveryOutlook>['f
     );
   }
   return (
-    <Banner tone="cold" icon="snow" title={t('outlook.freezerTitle', { count: others.length })} message={t('outlook.freezer')}>
+    <Banner
+      tone="cold"
+      icon="snow"
+      title={t('outlook.freezerTitle', { count: others.length })}
+      message={t('outlook.freezer')}
+    >
       {others.slice(0, NAMED_CLASHES).map((other, index) => (
         <View key={index} className="mt-1.5">
           <Text variant="small" bold numberOfLines={1}>
@@ -30,7 +39,9 @@ function FreezerNote({ others }: { others: ReplyOf<typeof getDeliveryOutlook>['f
           <Text variant="caption">{formatDueDates(other, language)}</Text>
         </View>
       ))}
-      {others.length > NAMED_CLASHES && <Text variant="caption">{t('outlook.more', { count: others.length - NAMED_CLASHES })}</Text>}
+      {others.length > NAMED_CLASHES && (
+        <Text variant="caption">{t('outlook.more', { count: others.length - NAMED_CLASHES })}</Text>
+      )}
     </Banner>
   );
 }
@@ -40,7 +51,10 @@ export function DeliveryOutlook({ giftId }: { giftId: string }): ReactElement | 
   const { t } = useTranslation('shipments');
   const { language } = useFormat();
   const signedIn = useSignedIn();
-  const outlook = outlookQuery.useQuery({ params: { id: giftId } }, { refetchOnMountOrArgChange: true }).currentData;
+  const outlook = outlookQuery.useQuery(
+    { params: { id: giftId } },
+    { refetchOnMountOrArgChange: true },
+  ).currentData;
   const [first, ...later] = outlook?.parcels ?? [];
   const last = later.at(-1);
   if (!outlook || !first) return null;

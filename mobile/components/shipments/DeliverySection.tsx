@@ -11,7 +11,11 @@ function parcelInFocus(parcels: readonly Parcel[]): Parcel | undefined {
 }
 
 /** The delivery's part of Donation detail. */
-export function DeliverySection({ donation }: { donation: Pick<Delivery, 'parcels' | 'cancelRequest'> }): ReactElement | null {
+export function DeliverySection({
+  donation,
+}: {
+  donation: Pick<Delivery, 'parcels' | 'cancelRequest'>;
+}): ReactElement | null {
   const { t } = useTranslation('shipments');
   const [toggled, setToggled] = useState<Record<string, boolean>>({});
   const parcels = donation.parcels
@@ -22,14 +26,23 @@ export function DeliverySection({ donation }: { donation: Pick<Delivery, 'parcel
 
   return (
     <Section title={t('parcel.section')}>
-      {donation.cancelRequest === 'open' && <Banner tone="caution" title={t('cancel.openTitle')} message={t('cancel.open')} />}
+      {donation.cancelRequest === 'open' && (
+        <Banner tone="caution" title={t('cancel.openTitle')} message={t('cancel.open')} />
+      )}
       {donation.cancelRequest === 'declined' && parcels.every(({ status }) => status !== 'delivered') && (
         <Banner message={t('cancel.declined')} />
       )}
       {parcels.map((parcel) => {
         const open = toggled[parcel.id] ?? parcel === focus;
         const toggle = (): void => setToggled({ ...toggled, [parcel.id]: !open });
-        return <ParcelCard key={parcel.id} parcel={parcel} open={open} onToggle={parcels.length > 1 ? toggle : undefined} />;
+        return (
+          <ParcelCard
+            key={parcel.id}
+            parcel={parcel}
+            open={open}
+            onToggle={parcels.length > 1 ? toggle : undefined}
+          />
+        );
       })}
     </Section>
   );

@@ -1,4 +1,9 @@
-import { formatDeliveryDay, timeSlotNames, type Parcel, type ParcelPreferences } from '@hometown-tax/contract';
+import {
+  formatDeliveryDay,
+  timeSlotNames,
+  type Parcel,
+  type ParcelPreferences,
+} from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,12 +16,18 @@ function Wishes({ preferences }: { preferences: ParcelPreferences }): ReactEleme
   const { language } = useFormat();
   const { address, timeSlot, awayPeriods } = preferences;
   const periods = awayPeriods
-    .map(({ from, to }) => [...new Set([from, to])].map((day) => formatDeliveryDay(day, language)).join(language === 'ja' ? '〜' : ' – '))
+    .map(({ from, to }) =>
+      [...new Set([from, to])]
+        .map((day) => formatDeliveryDay(day, language))
+        .join(language === 'ja' ? '〜' : ' – '),
+    )
     .join(' / ');
   return (
     <>
       <AddressText address={address} />
-      {timeSlot !== 'any' && <Text variant="small">{t('parcel.timeSlot', { slot: timeSlotNames[timeSlot][language] })}</Text>}
+      {timeSlot !== 'any' && (
+        <Text variant="small">{t('parcel.timeSlot', { slot: timeSlotNames[timeSlot][language] })}</Text>
+      )}
       {periods ? <Text variant="small">{t('parcel.away', { periods })}</Text> : null}
     </>
   );

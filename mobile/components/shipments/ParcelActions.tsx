@@ -16,7 +16,11 @@ export function ParcelActions({ parcel }: { parcel: Parcel }): ReactElement | nu
   if (!canChange && !canReceive && !canReport) return null;
 
   async function markReceived(): Promise<void> {
-    const question = { message: t('parcel.receivedQuestion'), detail: t('parcel.receivedDetail'), confirmLabel: t('parcel.received') };
+    const question = {
+      message: t('parcel.receivedQuestion'),
+      detail: t('parcel.receivedDetail'),
+      confirmLabel: t('parcel.received'),
+    };
     if (!(await confirm(question))) return;
     await confirmReceipt({ params: { id: parcelId } })
       .unwrap()
@@ -26,13 +30,34 @@ export function ParcelActions({ parcel }: { parcel: Parcel }): ReactElement | nu
   return (
     <View className="gap-1">
       {canChange && (
-        <Button compact writes variant="outline" icon="create-outline" label={t('parcel.change')} onPress={() => navigation.navigate('ParcelPreferences', { parcelId })} />
+        <Button
+          compact
+          writes
+          variant="outline"
+          icon="create-outline"
+          label={t('parcel.change')}
+          onPress={() => navigation.navigate('ParcelPreferences', { parcelId })}
+        />
       )}
       {canReceive && (
-        <Button compact writes variant="outline" icon="checkmark" label={t('parcel.received')} busy={isLoading} onPress={markReceived} />
+        <Button
+          compact
+          writes
+          variant="outline"
+          icon="checkmark"
+          label={t('parcel.received')}
+          busy={isLoading}
+          onPress={markReceived}
+        />
       )}
       {canReport && (
-        <Button compact writes variant="link" label={t('parcel.report')} onPress={() => navigation.navigate('ParcelProblem', { parcelId })} />
+        <Button
+          compact
+          writes
+          variant="link"
+          label={t('parcel.report')}
+          onPress={() => navigation.navigate('ParcelProblem', { parcelId })}
+        />
       )}
     </View>
   );

@@ -19,7 +19,12 @@ function HoldAlert({ until, redeliveryUrl }: { until: string; redeliveryUrl: str
         message={redeliveryUrl ? notice : `${notice}\n${t('parcel.holdNoLink')}`}
       />
       {redeliveryUrl && (
-        <Button variant="accent" icon="open-outline" label={t('parcel.redeliver')} onPress={() => openLink(redeliveryUrl)} />
+        <Button
+          variant="accent"
+          icon="open-outline"
+          label={t('parcel.redeliver')}
+          onPress={() => openLink(redeliveryUrl)}
+        />
       )}
     </>
   );
@@ -34,7 +39,9 @@ export function ParcelAlerts({ parcel }: { parcel: Parcel }): ReactElement | nul
       {parcel.holdUntil && <HoldAlert until={parcel.holdUntil} redeliveryUrl={parcel.redeliveryUrl} />}
       {parcel.status === 'problem' && <Banner tone="caution" message={t('parcel.problemNotice')} />}
       {parcel.status === 'returned' && <Banner tone="caution" message={t('parcel.returnedNotice')} />}
-      {parcel.late && parcel.canReport && !parcel.holdUntil && <Banner tone="caution" message={t('parcel.lateNotice')} />}
+      {parcel.late && parcel.canReport && !parcel.holdUntil && (
+        <Banner tone="caution" message={t('parcel.lateNotice')} />
+      )}
       {parcel.problemReported && <Banner message={t('parcel.reported')} />}
     </>
   );

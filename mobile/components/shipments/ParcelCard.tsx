@@ -24,7 +24,8 @@ function Summary({ parcel, open, named }: { parcel: Parcel; open: boolean; named
   const { language } = useFormat();
   const { name, when } = useParcelWords(parcel);
   // An open card's timeline says what has happened, so its head says what is expected.
-  const showsWindow = open && !parcel.endedAs && !parcel.shipsOn && !['delivered', 'returned'].includes(parcel.status);
+  const showsWindow =
+    open && !parcel.endedAs && !parcel.shipsOn && !['delivered', 'returned'].includes(parcel.status);
   const line = showsWindow ? t('parcel.due', { dates: formatDueDates(parcel, language) }) : when;
   return (
     <View className="flex-1 gap-1.5">
@@ -42,7 +43,12 @@ export function ParcelCard({ parcel, open, onToggle }: ParcelCardProps): ReactEl
   return (
     <Card className="gap-4">
       {onToggle ? (
-        <Pressable role="button" aria-expanded={open} onPress={onToggle} className="flex-row items-center gap-2 active:opacity-60">
+        <Pressable
+          role="button"
+          aria-expanded={open}
+          onPress={onToggle}
+          className="flex-row items-center gap-2 active:opacity-60"
+        >
           {summary}
           <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
         </Pressable>

@@ -10,7 +10,17 @@ import {
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, CheckboxField, Chips, EmptyState, FormScreen, QueryView, Screen, Section, useSchemaForm } from '@/components/common';
+import {
+  Banner,
+  CheckboxField,
+  Chips,
+  EmptyState,
+  FormScreen,
+  QueryView,
+  Screen,
+  Section,
+  useSchemaForm,
+} from '@/components/common';
 import { FormSkeleton } from '@/components/skeletons';
 import { useFormat } from '@/i18n';
 import { useAppNavigation, type ScreenProps } from '@/routes/navigation';
@@ -28,7 +38,12 @@ function PreferencesForm({ parcel }: { parcel: ReplyOf<typeof getParcel> }): Rea
   const dispatch = useAppDispatch();
   const { address, timeSlot, awayPeriods } = parcel.requestedPreferences ?? parcel.preferences;
   const { laterParcelCount, withSupplier } = parcel;
-  const form = useSchemaForm(preferenceChanges, { addressId: null, timeSlot, awayPeriods, includeLaterParcels: false });
+  const form = useSchemaForm(preferenceChanges, {
+    addressId: null,
+    timeSlot,
+    awayPeriods,
+    includeLaterParcels: false,
+  });
 
   async function save(body: PreferenceChanges): Promise<void> {
     const { requested } = await dispatch(preferencesUpdate.send({ params: { id: parcel.id }, body }));
@@ -46,7 +61,10 @@ function PreferencesForm({ parcel }: { parcel: ReplyOf<typeof getParcel> }): Rea
     >
       <ParcelHeading parcel={parcel} />
       {withSupplier && <Banner tone="caution" message={t('preferences.withSupplier')} />}
-      <AddressChoice current={address} currentLabel={t(parcel.requestedPreferences ? 'preferences.requested' : 'preferences.current')} />
+      <AddressChoice
+        current={address}
+        currentLabel={t(parcel.requestedPreferences ? 'preferences.requested' : 'preferences.current')}
+      />
       <Section title={t('preferences.timeSlot')}>
         <Controller
           control={form.control}
@@ -61,8 +79,15 @@ function PreferencesForm({ parcel }: { parcel: ReplyOf<typeof getParcel> }): Rea
           )}
         />
       </Section>
-      <AwayPeriodFields due={{ dueFrom: parcel.dueFrom, dueTo: addDays(parcel.dueTo, laterParcelCount * 31) }} />
-      {laterParcelCount > 0 && <CheckboxField name="includeLaterParcels" label={t('preferences.includeLater', { count: laterParcelCount })} />}
+      <AwayPeriodFields
+        due={{ dueFrom: parcel.dueFrom, dueTo: addDays(parcel.dueTo, laterParcelCount * 31) }}
+      />
+      {laterParcelCount > 0 && (
+        <CheckboxField
+          name="includeLaterParcels"
+          label={t('preferences.includeLater', { count: laterParcelCount })}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -74,7 +99,13 @@ export function ParcelPreferences({ route }: ScreenProps<'ParcelPreferences'>): 
   return (
     <Screen title={t('preferences.title')}>
       <QueryView query={query} skeleton={<FormSkeleton fields={3} />}>
-        {() => <EmptyState drawing="parcel" message={t('preferences.tooLate')} detail={t('preferences.tooLateDetail')} />}
+        {() => (
+          <EmptyState
+            drawing="parcel"
+            message={t('preferences.tooLate')}
+            detail={t('preferences.tooLateDetail')}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -26,7 +26,11 @@ export function ParcelProblem({ route, navigation }: ScreenProps<'ParcelProblem'
   return (
     <FormScreen title={t('problem.title')} form={form} submitLabel={t('problem.send')} onSubmit={send}>
       {parcel && <ParcelHeading parcel={parcel} />}
-      <SelectField name="kind" label={t('problem.kind')} options={problemKinds.map((value) => ({ value, label: problemKindNames[value][language] }))} />
+      <SelectField
+        name="kind"
+        label={t('problem.kind')}
+        options={problemKinds.map((value) => ({ value, label: problemKindNames[value][language] }))}
+      />
       <TextField multiline optional name="text" label={t('problem.text')} hint={t('problem.hint')} />
     </FormScreen>
   );

@@ -1,4 +1,11 @@
-import { formatDeliveryDay, japanDay, japanTimeOfDay, parcelStatusNames, type ParcelStatus, type ParcelStep } from '@hometown-tax/contract';
+import {
+  formatDeliveryDay,
+  japanDay,
+  japanTimeOfDay,
+  parcelStatusNames,
+  type ParcelStatus,
+  type ParcelStep,
+} from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +26,8 @@ const currentLooks: Record<ParcelStatus, { icon: IconName; fill: string }> = {
 };
 
 function Marker({ step }: { step: ParcelStep }): ReactElement {
-  if (step.progress === 'coming') return <View className="my-1.5 h-4 w-4 rounded-full border-2 border-line bg-page" />;
+  if (step.progress === 'coming')
+    return <View className="my-1.5 h-4 w-4 rounded-full border-2 border-line bg-page" />;
   if (step.progress === 'done') {
     return (
       <View className="my-1 h-5 w-5 items-center justify-center rounded-full bg-accent-soft">
@@ -40,7 +48,9 @@ function Step({ step, next }: { step: ParcelStep; next: ParcelStep | undefined }
   const { language } = useFormat();
   const { occurredAt, dayOnly, carrierWord, progress } = step;
   const name = parcelStatusNames[step.status][language];
-  const time = occurredAt && `${formatDeliveryDay(japanDay(occurredAt), language)}${dayOnly ? '' : ` ${japanTimeOfDay(occurredAt)}`}`;
+  const time =
+    occurredAt &&
+    `${formatDeliveryDay(japanDay(occurredAt), language)}${dayOnly ? '' : ` ${japanTimeOfDay(occurredAt)}`}`;
   const detail = [time, carrierWord !== name && carrierWord].filter(Boolean).join(' · ');
   return (
     <View

@@ -27,13 +27,16 @@ export function useParcelWords(parcel: ParcelSummary & { shipsOn?: string | null
     if (holdUntil) return t('parcel.holdShort', { day: dayOf(holdUntil) });
     if (shipsOn) return t('parcel.shipsOn', { day: dayOf(shipsOn) });
     if (endedAs === 'cancelled') return '';
-    if (statusAt && parcel.status !== 'preparing') return t('parcel.since', { day: dayOf(japanDay(statusAt)), status: statusName });
+    if (statusAt && parcel.status !== 'preparing')
+      return t('parcel.since', { day: dayOf(japanDay(statusAt)), status: statusName });
     return t('parcel.due', { dates: formatDueDates(parcel, language) });
   }
 
   return {
     status: endedAs ? t(`parcel.${endedAs}`) : statusName,
-    name: [rounds > 1 && t('parcel.round', { round, rounds }), parcel.isResend && t('parcel.resend')].filter(Boolean).join(' · '),
+    name: [rounds > 1 && t('parcel.round', { round, rounds }), parcel.isResend && t('parcel.resend')]
+      .filter(Boolean)
+      .join(' · '),
     when: when(),
   };
 }

@@ -19,12 +19,17 @@ export function useReaddressOffer(): (addressId: string) => Promise<void> {
     const withSupplier = items.filter((parcel) => parcel.withSupplier).length;
     const agreed = await confirm({
       message: t('readdress.question', { count: items.length }),
-      detail: [...titles, ...(withSupplier > 0 ? [t('readdress.withSupplier', { count: withSupplier })] : [])].join('\n'),
+      detail: [
+        ...titles,
+        ...(withSupplier > 0 ? [t('readdress.withSupplier', { count: withSupplier })] : []),
+      ].join('\n'),
       confirmLabel: t('readdress.confirm'),
       cancelLabel: t('readdress.keep'),
     });
     if (!agreed) return;
-    const { requested } = await dispatch(readdressing.send({ params, body: { parcelIds: items.map(({ id }) => id) } }));
+    const { requested } = await dispatch(
+      readdressing.send({ params, body: { parcelIds: items.map(({ id }) => id) } }),
+    );
     showToast(t(requested > 0 ? 'preferences.requestSent' : 'preferences.changed'));
   }
 

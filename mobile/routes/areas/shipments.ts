@@ -11,7 +11,11 @@ export type ShipmentsParams = {
 export const shipmentsArea: Area<ShipmentsParams> = {
   tab: { component: Deliveries },
   screens: {
-    ParcelPreferences: { component: ParcelPreferences, path: 'parcels/:parcelId/preferences', donorOnly: true },
+    ParcelPreferences: {
+      component: ParcelPreferences,
+      path: 'parcels/:parcelId/preferences',
+      donorOnly: true,
+    },
     ParcelProblem: { component: ParcelProblem, path: 'parcels/:parcelId/problem', donorOnly: true },
   },
 };

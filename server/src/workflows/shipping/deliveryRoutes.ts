@@ -1,4 +1,13 @@
-import { day, getDeliveryOutlook, id, japanDay, listDeliveries, PAGE_SIZE, picturePath, type List } from '@hometown-tax/contract';
+import {
+  day,
+  getDeliveryOutlook,
+  id,
+  japanDay,
+  listDeliveries,
+  PAGE_SIZE,
+  picturePath,
+  type List,
+} from '@hometown-tax/contract';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { onlyRow, statement, type Db } from '../../platform/database';
@@ -51,7 +60,10 @@ async function onTheWayPage(db: Db, mine: SQL, page: string | undefined): Promis
 
 async function arrivedPage(db: Db, mine: SQL, page: string | undefined): Promise<List<ListedRow>> {
   const { where, orderBy } = newestFirst(page, parcels.statusAt, parcels.id);
-  return pageOf(await selectListed(db, and(mine, hasArrived, where), orderBy), ({ parcel }) => [parcel.statusAt, parcel.id]);
+  return pageOf(await selectListed(db, and(mine, hasArrived, where), orderBy), ({ parcel }) => [
+    parcel.statusAt,
+    parcel.id,
+  ]);
 }
 
 /** What is overdue or already moving is expected this month. */
@@ -102,7 +114,13 @@ const selectFrozenToCome = statement((db) =>
     })
     .from(parcels)
     .innerJoin(donations, eq(donations.id, parcels.donationId))
-    .where(and(eq(parcels.userId, sql.placeholder('userId')), eq(parcels.temperature, 'frozen'), isNotNull(parcels.queue)))
+    .where(
+      and(
+        eq(parcels.userId, sql.placeholder('userId')),
+        eq(parcels.temperature, 'frozen'),
+        isNotNull(parcels.queue),
+      ),
+    )
     .orderBy(parcels.dueFrom),
 );
 
@@ -111,7 +129,9 @@ const outlook = handle(getDeliveryOutlook, async ({ services: { db, clock }, don
   const due = dueDatesOf(window, parcelCount, clock.now());
   const frozen = donor ? await selectFrozenToCome(db, { userId: donor.id }) : [];
   const frozenDueThen = frozen.filter(
-    (other) => other.queue !== 'in_transit' && due.some(({ dueFrom, dueTo }) => other.dueFrom <= dueTo && dueFrom <= other.dueTo),
+    (other) =>
+      other.queue !== 'in_transit' &&
+      due.some(({ dueFrom, dueTo }) => other.dueFrom <= dueTo && dueFrom <= other.dueTo),
   );
   return { temperature, parcels: due, frozenDueThen };
 });

@@ -26,7 +26,10 @@ import { resend } from './resend';
 import { settleItem } from './settle';
 
 /** Oldest first, one more than a page. */
-async function openItems({ db, vault }: Services, where: SQL | undefined): Promise<z.input<typeof attentionItem>[]> {
+async function openItems(
+  { db, vault }: Services,
+  where: SQL | undefined,
+): Promise<z.input<typeof attentionItem>[]> {
   const rows = await db
     .select({
       item: attentionItems,
@@ -70,9 +73,17 @@ const readDetail = handle(getDeskParcel, async ({ services, params }) => {
   const retractions = await services.db
     .select()
     .from(eventRetractions)
-    .where(isAnyOf(eventRetractions.eventId, parcel.events.map((event) => event.id)));
+    .where(
+      isAnyOf(
+        eventRetractions.eventId,
+        parcel.events.map((event) => event.id),
+      ),
+    );
   const events = parcel.events
-    .toSorted((a, b) => b.recordedAt.getTime() - a.recordedAt.getTime() || b.occurredAt.getTime() - a.occurredAt.getTime())
+    .toSorted(
+      (a, b) =>
+        b.recordedAt.getTime() - a.recordedAt.getTime() || b.occurredAt.getTime() - a.occurredAt.getTime(),
+    )
     .map((event) => {
       const retraction = retractions.find(({ eventId }) => eventId === event.id);
       return {
@@ -94,7 +105,11 @@ const readDetail = handle(getDeskParcel, async ({ services, params }) => {
 
 const revealAddress = handle(revealParcelAddress, async ({ services, operator, params }) => {
   const { record, parcel } = await readParcel(services, params.id);
-  await recordAudit(services, services.db, operator, { action: 'read_parcel_address', subject: parcel.reference, rowCount: 1 });
+  await recordAudit(services, services.db, operator, {
+    action: 'read_parcel_address',
+    subject: parcel.reference,
+    rowCount: 1,
+  });
   return {
     preferences: record.key.open(parcel.preferences),
     requestedPreferences: parcel.requestedPreferences && record.key.open(parcel.requestedPreferences),

@@ -24,7 +24,7 @@ const addEvent = handle(addShipmentEvent, async ({ services, params, body }) => 
   const donationId = found(row).id;
   const eventOutcome = onlyRow(await recordEvents(services, [{ ...body, donationId, source: 'operator' }]));
   if (eventOutcome instanceof Problem) throw eventOutcome;
-  return { ...(await operatorDonationReply(services, services.db, donationId)), eventOutcome };
+  return { ...(await operatorDonationReply(services.db, donationId)), eventOutcome };
 });
 
 const updateMany = handle(updateParcels, async ({ services, body: { parcelIds, ...event }, language }) => {

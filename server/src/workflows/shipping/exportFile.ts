@@ -34,7 +34,8 @@ const columns: Record<string, (label: Label) => string | number> = {
   お届け先住所: ({ address }) => address.prefecture + address.city + address.line1,
   お届け先建物名: ({ address }) => address.line2 ?? '',
   配達時間帯: ({ timeSlot }) => (timeSlot === 'any' ? '' : timeSlotNames[timeSlot].ja),
-  不在期間: ({ awayPeriods }) => awayPeriods.map(({ from, to }) => `${slashed(from)}～${slashed(to)}`).join(' '),
+  不在期間: ({ awayPeriods }) =>
+    awayPeriods.map(({ from, to }) => `${slashed(from)}～${slashed(to)}`).join(' '),
 };
 
 /** An export's parcels that are still to ship, with their addresses as they now stand. */
@@ -53,14 +54,20 @@ export async function labelsOf({ db, vault }: Services, exportId: string): Promi
     .innerJoin(users, eq(users.id, parcels.userId))
     .where(and(eq(parcels.exportId, exportId), eq(parcels.queue, 'to_ship')))
     .orderBy(parcels.supplier, parcels.dueTo, parcels.reference);
-  return rows.map(({ wrappedKey, ...row }) => ({ ...row, ...vault.donorKey(wrappedKey).open(row.parcel.preferences) }));
+  return rows.map(({ wrappedKey, ...row }) => ({
+    ...row,
+    ...vault.donorKey(wrappedKey).open(row.parcel.preferences),
+  }));
 }
 
 export function labelFile(filename: string, labels: readonly Label[], encoding: CsvEncoding): FileReply {
   const rows = labels.map((label) => Object.values(columns).map((cellOf) => cellOf(label)));
   const unwritable = encoding === 'utf-8' ? [] : rows.filter((row) => notInShiftJis(row.join('')).length > 0);
   if (unwritable.length > 0) {
-    const references = unwritable.slice(0, 10).map(([reference]) => reference).join(', ');
+    const references = unwritable
+      .slice(0, 10)
+      .map(([reference]) => reference)
+      .join(', ');
     throw notInEncoding({
       field: 'encoding',
       wording: {

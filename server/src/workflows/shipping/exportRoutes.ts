@@ -35,7 +35,11 @@ const dueByOr = (given: string | undefined, { clock }: Services): string =>
 const listSuppliers = handle(listExportableSuppliers, async ({ services, query }) => {
   const after = readCursor(query.page, z.string());
   const rows = await services.db
-    .select({ supplier: parcels.supplier, parcelCount: count(), firstDueTo: sql<string>`min(${parcels.dueTo})::text` })
+    .select({
+      supplier: parcels.supplier,
+      parcelCount: count(),
+      firstDueTo: sql<string>`min(${parcels.dueTo})::text`,
+    })
     .from(parcels)
     .where(
       and(
@@ -58,15 +62,35 @@ async function handOver(
   batch: ExportRow,
   candidates: readonly { id: string; donationId: string }[],
 ): Promise<number> {
-  const records = await lockRecords(services, tx, candidates.map(({ donationId }) => donationId));
+  const records = await lockRecords(
+    services,
+    tx,
+    candidates.map(({ donationId }) => donationId),
+  );
   await tx.insert(parcelExports).values(batch).onConflictDoNothing();
   const taken = await tx
     .update(parcels)
     .set({ exportId: batch.id })
-    .where(and(isAnyOf(parcels.id, candidates.map(({ id }) => id)), isExportable))
+    .where(
+      and(
+        isAnyOf(
+          parcels.id,
+          candidates.map(({ id }) => id),
+        ),
+        isExportable,
+      ),
+    )
     .returning({ parcel: parcels.id, donationId: parcels.donationId });
-  await recordEventsOn(services, tx, records, taken.map((row) => ({ ...row, status: 'preparing', source: 'export' })));
-  await tx.update(parcelExports).set({ parcelCount: batch.parcelCount + taken.length }).where(eq(parcelExports.id, batch.id));
+  await recordEventsOn(
+    services,
+    tx,
+    records,
+    taken.map((row) => ({ ...row, status: 'preparing', source: 'export' })),
+  );
+  await tx
+    .update(parcelExports)
+    .set({ parcelCount: batch.parcelCount + taken.length })
+    .where(eq(parcelExports.id, batch.id));
   return taken.length;
 }
 
@@ -81,7 +105,13 @@ const createExport = handle(createParcelExport, async ({ services, body }) => {
   const candidates = await services.db
     .select({ id: parcels.id, donationId: parcels.donationId })
     .from(parcels)
-    .where(and(isExportable, lte(parcels.dueFrom, batch.dueBy), body.supplier ? eq(parcels.supplier, body.supplier) : undefined))
+    .where(
+      and(
+        isExportable,
+        lte(parcels.dueFrom, batch.dueBy),
+        body.supplier ? eq(parcels.supplier, body.supplier) : undefined,
+      ),
+    )
     .orderBy(parcels.supplier, parcels.dueFrom)
     .limit(MAX_EXPORTED_PARCELS);
   // Short transactions, so that no donor waits long for their lock.
@@ -105,9 +135,15 @@ const listExports = handle(listParcelExports, async ({ services, query }) => {
 });
 
 const download = handle(downloadParcelExport, async ({ services, operator, params, query }) => {
-  const batch = found((await services.db.select().from(parcelExports).where(eq(parcelExports.id, params.id)))[0]);
+  const batch = found(
+    (await services.db.select().from(parcelExports).where(eq(parcelExports.id, params.id)))[0],
+  );
   const labels = await labelsOf(services, batch.id);
-  const file = labelFile(`parcels-${japanDay(batch.createdAt)}-${batch.id.slice(0, 8)}.csv`, labels, query.encoding);
+  const file = labelFile(
+    `parcels-${japanDay(batch.createdAt)}-${batch.id.slice(0, 8)}.csv`,
+    labels,
+    query.encoding,
+  );
   await recordAudit(services, services.db, operator, {
     action: 'export_parcels',
     subject: `${batch.supplier ?? '*'} ${batch.dueBy} ${batch.id.slice(0, 8)}`,

@@ -11,6 +11,15 @@ import { shippingSweeps } from './sweeps';
 
 export const shippingFeature: Feature = {
   name: 'shipping',
-  routes: [deliveryRoutes, preferenceRoutes, arrivalRoutes, eventRoutes, queueRoutes, deskRoutes, exportRoutes, importRoutes].flat(),
+  routes: [
+    deliveryRoutes,
+    preferenceRoutes,
+    arrivalRoutes,
+    eventRoutes,
+    queueRoutes,
+    deskRoutes,
+    exportRoutes,
+    importRoutes,
+  ].flat(),
   sweeps: shippingSweeps,
 };

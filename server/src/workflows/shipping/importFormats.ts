@@ -13,7 +13,15 @@ const labelHeadings = { status: statusHeadings, carrier: [], time: [] };
 
 const template: ImportFormat = {
   headings: {
-    reference: ['reference', 'receiptNo', 'receipt number', '受付番号', '管理番号', 'お客様管理番号', 'お客様側管理番号'],
+    reference: [
+      'reference',
+      'receiptNo',
+      'receipt number',
+      '受付番号',
+      '管理番号',
+      'お客様管理番号',
+      'お客様側管理番号',
+    ],
     status: statusHeadings,
     carrier: ['carrier', '配送業者', '配送会社', '運送会社'],
     trackingNo: [
@@ -28,13 +36,20 @@ const template: ImportFormat = {
 
 const b2Cloud: ImportFormat = {
   labelsOf: 'yamato',
-  headings: { ...labelHeadings, reference: ['お客様管理番号'], trackingNo: ['伝票番号'], date: ['出荷予定日'] },
+  headings: {
+    ...labelHeadings,
+    reference: ['お客様管理番号'],
+    trackingNo: ['伝票番号'],
+    date: ['出荷予定日'],
+  },
   required: ['reference', 'trackingNo'],
   headerless: {
     positions: { reference: 0, trackingNo: 3, date: 4 },
     // 送り状種類 and クール区分 are codes of one character, and 出荷予定日 follows the number.
     isRow: ([, kind = '', cool = '', , date = '']) =>
-      /^\w$/.test(kind.normalize('NFKC').trim()) && cool.trim().length <= 1 && /\d/.test(date.normalize('NFKC')),
+      /^\w$/.test(kind.normalize('NFKC').trim()) &&
+      cool.trim().length <= 1 &&
+      /\d/.test(date.normalize('NFKC')),
   },
 };
 

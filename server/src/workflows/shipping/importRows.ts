@@ -21,7 +21,10 @@ const quoted = (cell: string): string => cell.slice(0, 40);
 
 export const rowFaults = {
   noReference: { ja: '受付番号（お客様管理番号）が空欄です。', en: 'The receipt number is missing.' },
-  noTrackingNo: { ja: '追跡番号が空欄です。送り状は発行済みですか。', en: 'The tracking number is missing. Has the label been printed?' },
+  noTrackingNo: {
+    ja: '追跡番号が空欄です。送り状は発行済みですか。',
+    en: 'The tracking number is missing. Has the label been printed?',
+  },
   noStatus: { ja: '配送状況が空欄です。', en: 'The status is missing.' },
   unknownReceipt: (receiptNo: string): Wording => ({
     ja: `受付番号「${quoted(receiptNo)}」の寄付はありません。`,
@@ -70,6 +73,13 @@ export function readRow(
   return {
     row,
     receiptNo,
-    report: { ...meaning, ...when, parcel: number ?? receiptNo, carrier, carrierTrackingNo, source: 'import' },
+    report: {
+      ...meaning,
+      ...when,
+      parcel: number ?? receiptNo,
+      carrier,
+      carrierTrackingNo,
+      source: 'import',
+    },
   };
 }

@@ -36,7 +36,11 @@ interface Tally {
 }
 
 /** Each donation's rows stay in one batch, so that only the newest of its events is pushed. */
-async function readBatches(file: Buffer, { carrier, language }: ImportOptions, errors: RowError[]): Promise<ImportRow[][]> {
+async function readBatches(
+  file: Buffer,
+  { carrier, language }: ImportOptions,
+  errors: RowError[],
+): Promise<ImportRow[][]> {
   const { format, rows } = await readTable(file, importFormats, MAX_SHIPMENT_IMPORT_ROWS);
   const batches: ImportRow[][] = [];
   const batchOf = new Map<string, ImportRow[]>();
@@ -57,7 +61,12 @@ async function readBatches(file: Buffer, { carrier, language }: ImportOptions, e
   return batches;
 }
 
-async function importBatch(services: Services, batch: ImportRow[], options: ImportOptions, tally: Tally): Promise<void> {
+async function importBatch(
+  services: Services,
+  batch: ImportRow[],
+  options: ImportOptions,
+  tally: Tally,
+): Promise<void> {
   const receipts = batch.map(({ receiptNo }) => receiptNo).filter((receiptNo) => /^\w+$/.test(receiptNo));
   const matches = await services.db
     .select({ id: donations.id, receiptNo: donations.receiptNo })
@@ -71,7 +80,10 @@ async function importBatch(services: Services, batch: ImportRow[], options: Impo
     tally.errors.push({ row: read.row, message: rowFaults.unknownReceipt(read.receiptNo)[options.language] });
     return [];
   });
-  const results = await (options.dryRun ? previewEvents : recordEvents)(services, known.map(({ report }) => report));
+  const results = await (options.dryRun ? previewEvents : recordEvents)(
+    services,
+    known.map(({ report }) => report),
+  );
 
   for (const [index, { read }] of known.entries()) {
     const result = results[index] ?? 'duplicate';
@@ -94,7 +106,11 @@ function previewCells({ receiptNo, report }: ImportRow, language: Language): str
 }
 
 /** Each batch commits alone. Repeats change nothing, so an import that was cut short is finished by running it again. */
-export async function importShipmentFile(services: Services, file: Buffer, options: ImportOptions): Promise<ImportReport> {
+export async function importShipmentFile(
+  services: Services,
+  file: Buffer,
+  options: ImportOptions,
+): Promise<ImportReport> {
   const tally: Tally = { applied: 0, skipped: 0, errors: [], firstApplied: [] };
   const batches = await readBatches(file, options, tally.errors);
   const total = batches.reduce((sum, batch) => sum + batch.length, tally.errors.length);
@@ -108,6 +124,9 @@ export async function importShipmentFile(services: Services, file: Buffer, optio
     applied: tally.applied,
     skipped: tally.skipped,
     errors: tally.errors.sort((a, b) => a.row - b.row),
-    preview: tally.firstApplied.map((read) => ({ row: read.row, cells: previewCells(read, options.language) })),
+    preview: tally.firstApplied.map((read) => ({
+      row: read.row,
+      cells: previewCells(read, options.language),
+    })),
   };
 }

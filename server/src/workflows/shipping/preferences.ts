@@ -1,5 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isSameAddress, type AddressFields, type ChangeCounts, type ParcelPreferences } from '@hometown-tax/contract';
+import {
+  isSameAddress,
+  type AddressFields,
+  type ChangeCounts,
+  type ParcelPreferences,
+} from '@hometown-tax/contract';
 import type { Db, Tx } from '../../platform/database';
 import type { Donor } from '../../platform/http';
 import { found } from '../../platform/problems';

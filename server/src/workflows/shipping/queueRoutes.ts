@@ -25,7 +25,9 @@ import { summaryView } from '../../subjects/shipments/views';
 import { trackingHashOf } from './intake';
 
 const inQueue = (queue: ParcelQueue, now: Date): SQL =>
-  queue === 'late' ? sql`${parcels.queue} is not null and ${parcels.dueTo} < ${japanDay(now)}` : eq(parcels.queue, queue);
+  queue === 'late'
+    ? sql`${parcels.queue} is not null and ${parcels.dueTo} < ${japanDay(now)}`
+    : eq(parcels.queue, queue);
 
 function matching(services: Services, typed: string): SQL {
   const { receiptNo, number } = readReference(typed);
@@ -39,7 +41,12 @@ const listParcels = handle(listDeskParcels, async ({ services, query }) => {
   const now = services.clock.now();
   const after = readCursor(query.page, z.tuple([day, id]));
   const rows = await services.db
-    .select({ parcel: parcels, giftTitle: donations.giftTitle, quantity: donations.quantity, wrappedKey: users.wrappedKey })
+    .select({
+      parcel: parcels,
+      giftTitle: donations.giftTitle,
+      quantity: donations.quantity,
+      wrappedKey: users.wrappedKey,
+    })
     .from(parcels)
     .innerJoin(donations, eq(donations.id, parcels.donationId))
     .innerJoin(users, eq(users.id, parcels.userId))
