@@ -34,6 +34,8 @@ export function onSignOut(task: SessionTask): void {
 export const restoreSession = (): AppThunk<Promise<void>> => async (dispatch) => {
   const stored = await credentials.load();
   if (stored) dispatch(signedIn(stored.donorId));
+  // The app may have been closed before the last sign-out had finished wiping.
+  else void erasePersonalData();
 };
 
 export const beginSession =
