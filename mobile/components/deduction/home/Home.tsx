@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CampaignBanners } from '@/components/campaigns/CampaignBanners';
 import { CachedAt, QueryView, Screen, SignInPrompt, useRefetchOnFocus } from '@/components/common';
 import { invalidateTags } from '@/store/api';
 import { useCurrentYear, useDashboard } from '@/store/deduction/dashboard';
@@ -21,6 +22,7 @@ function GuestHome(): ReactElement {
     <Screen hideHeader title={t('tabs.Home')}>
       <Greeting />
       <SimulationInvite />
+      <CampaignBanners />
       <NoDonations />
       <SignInPrompt />
     </Screen>
@@ -57,6 +59,7 @@ function DonorHome(): ReactElement {
             {offline && !dashboard.cachedAt && <CachedAt time={dashboard.asOf} />}
             <BalanceCard dashboard={dashboard} />
             <Todos dashboard={dashboard} />
+            <CampaignBanners />
             <MunicipalityCards dashboard={dashboard} />
           </View>
         )}
