@@ -94,15 +94,18 @@ export const campaignFields = z.object({
     ),
 });
 
+export const endsAfterStart = rule<{ startAt: Date; endAt: Date }>(
+  ({ startAt, endAt }) => endAt > startAt,
+  { ja: '開始より後の日時にしてください。', en: 'The end must come after the start.' },
+  'endAt',
+);
+
 export const publishCampaign = endpoint({
   method: 'POST',
   path: '/operator/campaigns',
   access: 'operator',
   summary: 'Publish a points campaign',
-  body: campaignFields.refine((fields) => fields.endAt > fields.startAt, {
-    path: ['endAt'],
-    params: { wording: { ja: '開始より後の日時にしてください。', en: 'The end must come after the start.' } },
-  }),
+  body: campaignFields.check(endsAfterStart),
   reply: campaignTerms,
 });
 

@@ -16,7 +16,6 @@ export const formatPoints = (points: number): string =>
 /** `+2,800` or `−2,800`. */
 export const formatPointChange = (delta: number): string => `${delta > 0 ? '+' : ''}${formatPoints(delta)}`;
 
-/** A cancelled donation's reversal is a negative `campaign` row. */
 export const pointLedgerRow = z.object({
   id,
   delta: z.int(),
@@ -26,6 +25,10 @@ export const pointLedgerRow = z.object({
   createdAt: timestamp,
 });
 export type PointLedgerRow = z.output<typeof pointLedgerRow>;
+
+/** A cancelled donation's reversal is a negative `campaign` row. */
+export const ledgerRowKind = ({ reason, delta }: PointLedgerRow): PointReason | 'reversed' =>
+  reason === 'campaign' && delta < 0 ? 'reversed' : reason;
 
 const pointLedger = listOf(pointLedgerRow).extend({ balance: z.int() });
 export type PointLedger = z.output<typeof pointLedger>;
@@ -45,7 +48,8 @@ export const lookUpDonorPoints = endpoint({
   path: '/operator/points/lookup',
   access: 'operator',
   summary: "A donor's points balance and history, by email address or receipt number",
-  body: pageQuery.extend({ donor: donorReference }),
+  query: pageQuery,
+  body: z.object({ donor: donorReference }),
   reply: pointLedger,
 });
 

@@ -1,4 +1,4 @@
-import { formatPointChange, formatPoints, type PointLedgerRow } from '@hometown-tax/contract';
+import { formatPointChange, formatPoints, ledgerRowKind, type PointLedgerRow } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,10 +34,10 @@ function LedgerRow({ row }: { row: PointLedgerRow }): ReactElement {
   const { t } = useTranslation('campaigns');
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { delta, reason, donationId, campaignTitle, createdAt } = row;
+  const { delta, donationId, campaignTitle, createdAt } = row;
   return (
     <Row
-      title={t(`points.reasons.${reason === 'campaign' && delta < 0 ? 'reversed' : reason}`)}
+      title={t(`points.reasons.${ledgerRowKind(row)}`)}
       detail={[campaignTitle, format.date(createdAt)].filter(Boolean).join('\n')}
       trailing={
         <Text variant="heading" tone={delta > 0 ? 'good-text' : 'body'}>

@@ -42,8 +42,8 @@ async function ledgerPage(db: Db, userId: string, page?: string): Promise<Ledger
 export const pointRoutes: Route[] = [
   handle(listPoints, ({ services, donor, query }) => ledgerPage(services.db, donor.id, query.page)),
 
-  handle(lookUpDonorPoints, async ({ services, body }) =>
-    ledgerPage(services.db, await referredDonorId(services, services.db, body.donor), body.page),
+  handle(lookUpDonorPoints, async ({ services, query, body }) =>
+    ledgerPage(services.db, await referredDonorId(services, services.db, body.donor), query.page),
   ),
 
   handle(spendDonorPoints, ({ services, body: { id, donor, reason, points } }) =>
