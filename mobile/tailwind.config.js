@@ -11,7 +11,7 @@ module.exports = {
   // A phone needs one family for each weight, so `font-bold` names a family.
   corePlugins: { fontWeight: false },
   theme: {
-    fontFamily: { sans: ['NotoSansJP-Regular', 'sans-serif'], bold: ['NotoSansJP-Bold', 'sans-serif'] },
+    fontFamily: { regular: ['NotoSansJP-Regular', 'sans-serif'], bold: ['NotoSansJP-Bold', 'sans-serif'] },
     spacing: Object.fromEntries(Object.entries(spacing).map(([step, size]) => [step, points(size)])),
   },
 };

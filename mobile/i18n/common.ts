@@ -46,7 +46,7 @@ export const common = translations({
       discard: '破棄する',
     },
     errors: {
-      offline: 'オフラインです。通信状況をご確認ください。',
+      offline: 'サーバーに接続できませんでした。通信状況をご確認のうえ、もう一度お試しください。',
       timeout: 'サーバーからの応答に時間がかかっています。もう一度お試しください。',
       signedOut: 'ログインの有効期限が切れました。もう一度ログインしてください。',
       unexpected: 'エラーが発生しました。もう一度お試しください。',
@@ -101,7 +101,7 @@ export const common = translations({
       discard: 'Discard',
     },
     errors: {
-      offline: "You're offline. Check your connection.",
+      offline: 'The server could not be reached. Check your connection and try again.',
       timeout: 'The server is taking too long to answer. Please try again.',
       signedOut: 'Your session has ended. Please sign in again.',
       unexpected: 'Something went wrong. Please try again.',

@@ -2,7 +2,7 @@ import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { Platform } from 'react-native';
 import type { RouteParams } from './params';
 import { screens, tabs } from './registry';
-import { withoutFragment } from './resetToken';
+import { withoutFragment } from './linkToken';
 
 // In a browser the navigator is given no fragment, and soon drops it.
 if (Platform.OS === 'web') withoutFragment(window.location.href);

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, FormScreen, OutcomeDialog, Screen, useSchemaForm } from '@/components/common';
 import type { ScreenProps } from '@/routes/navigation';
-import { resetToken } from '@/routes/resetToken';
+import { linkToken } from '@/routes/linkToken';
 import { setNewPassword } from '@/store/auth';
 import { useAppDispatch } from '@/store/hooks';
 import { PasswordField, Welcome } from './AuthFields';
@@ -15,7 +15,7 @@ export function ResetPassword({ navigation }: ScreenProps<'ResetPassword'>): Rea
   const dispatch = useAppDispatch();
   const form = useSchemaForm(schema, { newPassword: '' });
   const [changed, setChanged] = useState(false);
-  const token = resetToken();
+  const token = linkToken();
   const askAgain = { label: t('reset.askAgain'), onPress: () => navigation.replace('ForgotPassword') };
 
   if (!token) {

@@ -13,6 +13,7 @@ export { FieldError } from './controls/FieldFrame';
 export { Input } from './controls/Input';
 export { LanguageSwitch } from './controls/LanguageSwitch';
 export type { Option } from './controls/option';
+export { RadioCard } from './controls/RadioCard';
 export { Select } from './controls/Select';
 export { Stepper } from './controls/Stepper';
 export { Switch } from './controls/Switch';

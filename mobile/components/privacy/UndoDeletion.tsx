@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, EmptyState, OfflineNotice, Screen } from '@/components/common';
 import type { ScreenProps } from '@/routes/navigation';
-import { resetToken } from '@/routes/resetToken';
+import { linkToken } from '@/routes/linkToken';
 import { toApiError } from '@/services/apiError';
 import { deletionUndo } from '@/store/privacy';
 
@@ -10,7 +10,7 @@ import { deletionUndo } from '@/store/privacy';
 export function UndoDeletion({ navigation }: ScreenProps<'UndoDeletion'>): ReactElement {
   const { t } = useTranslation(['privacy', 'common']);
   const [undo, { isLoading, isSuccess, error }] = deletionUndo.useMutation();
-  const token = resetToken();
+  const token = linkToken();
 
   if (isSuccess) {
     return (

@@ -8,7 +8,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Linking, Platform } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
 import { Select, Text } from '@/components/common';
-import { resetToken } from '@/routes/resetToken';
+import { linkToken } from '@/routes/linkToken';
 import { copyText } from '@/services/clipboard';
 import { withDeviceDatabase } from '@/services/deviceDatabase';
 import { openAppSettings, openLink } from '@/services/links';
@@ -35,7 +35,7 @@ test('a link opens its screen over the tabs, and a reset token stays out of the 
 
   expect(currentRoute()).toMatchObject({ name: 'ResetPassword' });
   expect(JSON.stringify(currentRoute())).not.toContain('secret');
-  expect(resetToken()).toBe('secret');
+  expect(linkToken()).toBe('secret');
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   await waitFor(() => expect(currentRoute().name).toBe('Home'));
 });

@@ -30,7 +30,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={`${variants[variant].size} ${bold ? 'font-bold' : 'font-sans'} ${className}`}
+      className={`${variants[variant].size} ${bold ? 'font-bold' : 'font-regular'} ${className}`}
       style={[{ color: colors[tone] }, style]}
       {...rest}
     />

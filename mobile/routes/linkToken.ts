@@ -1,7 +1,7 @@
 let latest: string | null = null;
 
 /**
- * Takes the fragment off a link. A reset link's token travels there so that no server or proxy logs it, and
+ * Takes the fragment off a link. A mailed link's token travels there so that no server or proxy logs it, and
  * it is kept out of the route's params because the web build would write those into the address's query.
  */
 export function withoutFragment(link: string): string {
@@ -10,4 +10,4 @@ export function withoutFragment(link: string): string {
   return address;
 }
 
-export const resetToken = (): string | null => latest;
+export const linkToken = (): string | null => latest;
