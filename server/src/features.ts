@@ -10,6 +10,7 @@ import { paymentsFeature } from './subjects/payments/feature';
 import { reviewsFeature } from './subjects/reviews/feature';
 import { shipmentsFeature } from './subjects/shipments/feature';
 import { dashboardFeature } from './workflows/dashboard/feature';
+import { demoFeature } from './workflows/demo/feature';
 import { donatingFeature } from './workflows/donating/feature';
 import { erasureFeature } from './workflows/erasure/feature';
 import { listingsFeature } from './workflows/listings/feature';
@@ -32,4 +33,5 @@ export const features: readonly Feature[] = [
   shippingFeature,
   dashboardFeature,
   erasureFeature,
+  demoFeature,
 ];
