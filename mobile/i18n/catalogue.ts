@@ -145,7 +145,7 @@ export const catalogue = translations({
       title: 'Municipalities',
       shortcut: 'Municipalities',
       keyword: 'Municipality name',
-      placeholder: 'Name of a city, town or village',
+      placeholder: 'City, town or village',
       giftCount_one: '1 gift',
       giftCount: '{{count}} gifts',
       manyGifts: '{{count}}+ gifts',

@@ -2,6 +2,9 @@ import type { Gift } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, OfflineNotice, QueryView, Screen } from '@/components/common';
+import { BalanceAfterDonation } from '@/components/deduction/BalanceAfterDonation';
+import { FavouriteButton } from '@/components/reviews/FavouriteButton';
+import { GiftReviews } from '@/components/reviews/GiftReviews';
 import { DetailSkeleton } from '@/components/skeletons';
 import { useAppNavigation, type ScreenProps } from '@/routes/navigation';
 import { giftQuery } from '@/store/catalogue';
@@ -36,14 +39,21 @@ export function GiftDetail({ route }: ScreenProps<'GiftDetail'>): ReactElement {
   const loaded = query.currentData;
 
   return (
-    <Screen title={t('gift.title')} onRefresh={query.refetch} footer={loaded && <DonateBar gift={loaded} />}>
+    <Screen
+      title={t('gift.title')}
+      headerAction={loaded && <FavouriteButton giftId={loaded.id} />}
+      onRefresh={query.refetch}
+      footer={loaded && <DonateBar gift={loaded} />}
+    >
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(gift) => (
           <>
             <GiftGallery images={gift.images} />
             <GiftHeading gift={gift} />
+            {gift.availability === 'available' && <BalanceAfterDonation amount={gift.donationAmount} />}
             {gift.demo && <Banner message={t('gift.demoNote')} />}
             <GiftFacts gift={gift} />
+            <GiftReviews giftId={gift.id} />
           </>
         )}
       </QueryView>

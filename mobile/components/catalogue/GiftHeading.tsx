@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Text } from '@/components/common';
+import { TemperatureBadge } from '@/components/shipments/TemperatureBadge';
 import { useFormat } from '@/i18n';
 import { GiftRating } from './GiftRating';
 
@@ -36,6 +37,7 @@ export function GiftHeading({ gift }: { gift: Gift }): ReactElement {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <StockBadge gift={gift} />
+        <TemperatureBadge temperature={gift.temperature} />
         {gift.parcelCount > 1 && (
           <Badge tone="accent" icon="repeat" label={t('monthly', { count: gift.parcelCount })} />
         )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, EmptyState, Screen } from '@/components/common';
 import { queryOf, useGiftSearch, type SearchFilters } from '@/store/catalogue/search';
+import { useBalance } from '@/store/deduction/useBalance';
 import { FilterBar } from './FilterBar';
 import { GiftGrid } from './GiftGrid';
 import { KeywordInput } from './KeywordInput';
@@ -15,7 +16,7 @@ export function Search(): ReactElement {
   const [filters, setFilters] = useState<SearchFilters>({});
   const [sort, setSort] = useState<GiftSort>('ranking');
   const [freshStarts, setFreshStarts] = useState(0);
-  const balance = null as number | null;
+  const balance = useBalance();
   const query = queryOf({ keyword, sort, ...filters }, balance);
   const { pages, showsSavedRanking } = useGiftSearch(query);
   const filtered = Object.values(filters).some((value) => value !== undefined && value !== false);
