@@ -4,10 +4,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressText } from '@/components/account/AddressText';
-import { Button, FieldError, Section, Text } from '@/components/common';
+import { Button, FieldError, RadioCard, Section, Text } from '@/components/common';
 import { useAppNavigation } from '@/routes/navigation';
 import { addressesQuery } from '@/store/account';
-import { ChoiceCard } from './ChoiceCard';
 
 /** The parcel's own address, which may no longer be a saved one, or any saved address. */
 export function AddressChoice({
@@ -36,16 +35,16 @@ export function AddressChoice({
   return (
     <Section title={t('preferences.address')}>
       <View role="radiogroup" aria-label={t('preferences.address')} className="gap-2">
-        <ChoiceCard selected={!others.some(({ id }) => id === value)} onPress={() => onChange(null)}>
+        <RadioCard selected={!others.some(({ id }) => id === value)} onPress={() => onChange(null)}>
           <Text variant="caption" tone="accent" bold>
             {currentLabel}
           </Text>
           <AddressText address={current} />
-        </ChoiceCard>
+        </RadioCard>
         {others.map((address) => (
-          <ChoiceCard key={address.id} selected={address.id === value} onPress={() => onChange(address.id)}>
+          <RadioCard key={address.id} selected={address.id === value} onPress={() => onChange(address.id)}>
             <AddressText address={address} />
-          </ChoiceCard>
+          </RadioCard>
         ))}
       </View>
       <FieldError message={fieldState.error?.message} />
