@@ -6,7 +6,10 @@ import { Input, Text } from '@/components/common';
 import { useFormat } from '@/i18n';
 import { withCommas } from '@/store/deduction/typedInputs';
 
-type AmountInputProps = ComponentProps<typeof Input> & { value: string; onChangeText: (text: string) => void };
+type AmountInputProps = ComponentProps<typeof Input> & {
+  value: string;
+  onChangeText: (text: string) => void;
+};
 
 /** Money on the number pad, with a key for 万, which that pad lacks. What was understood is shown beneath. */
 export function AmountInput({ value, onChangeText, hint, ...input }: AmountInputProps): ReactElement {
@@ -14,14 +17,16 @@ export function AmountInput({ value, onChangeText, hint, ...input }: AmountInput
   const { yen } = useFormat();
   const amount = readTypedYen(value);
   const reading = amount !== null && withCommas(amount) !== value ? `= ${yen(amount)}` : undefined;
-  const tenThousandKey = /^[\d,]+(\.\d+)?$/.test(value) && (amount ?? 0) <= 10_000 && (
+  const tenThousandKey = /^\d{1,4}(\.\d+)?$/.test(value) && (
     <Pressable
       role="button"
       aria-label={t('amount.tenThousand')}
       onPress={() => onChangeText(`${value}万`)}
       className="h-11 w-11 items-center justify-center rounded-full bg-accent-soft active:opacity-60"
     >
-      <Text bold tone="accent">万</Text>
+      <Text bold tone="accent">
+        万
+      </Text>
     </Pressable>
   );
   return (

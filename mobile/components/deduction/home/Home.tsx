@@ -1,9 +1,10 @@
+import type { Dashboard } from '@hometown-tax/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CampaignBanners } from '@/components/campaigns/CampaignBanners';
 import { CachedAt, QueryView, Screen, SignInPrompt, useRefetchOnFocus } from '@/components/common';
-import { invalidateTags } from '@/store/api';
+import { type Cached, invalidateTags } from '@/store/api';
 import { useCurrentYear, useDashboard } from '@/store/deduction/dashboard';
 import { useAppDispatch } from '@/store/hooks';
 import { useOffline } from '@/store/offline';
@@ -22,17 +23,33 @@ function GuestHome(): ReactElement {
     <Screen hideHeader title={t('tabs.Home')}>
       <Greeting />
       <SimulationInvite />
-      <CampaignBanners />
       <NoDonations />
       <SignInPrompt />
+      <CampaignBanners />
     </Screen>
+  );
+}
+
+function YearOverview({ dashboard }: { dashboard: Cached<Dashboard> }): ReactElement {
+  const offline = useOffline();
+  // With nothing given and nothing to do, the way to a first gift comes before four zeros.
+  const isNew = dashboard.donated === 0 && Object.values(dashboard.todos).every((count) => count === 0);
+  const municipalities = <MunicipalityCards dashboard={dashboard} />;
+  return (
+    <View className="gap-6">
+      {offline && !dashboard.cachedAt && <CachedAt time={dashboard.asOf} />}
+      <BalanceCard dashboard={dashboard} />
+      {isNew && municipalities}
+      <Todos dashboard={dashboard} />
+      <CampaignBanners />
+      {!isNew && municipalities}
+    </View>
   );
 }
 
 function DonorHome(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const offline = useOffline();
   const [pastYear, setPastYear] = useState<number>();
   const query = useDashboard(pastYear);
   const clockYear = useCurrentYear();
@@ -54,15 +71,7 @@ function DonorHome(): ReactElement {
         />
       </Greeting>
       <QueryView query={query} skeleton={<HomeSkeleton />}>
-        {(dashboard) => (
-          <View className="gap-6">
-            {offline && !dashboard.cachedAt && <CachedAt time={dashboard.asOf} />}
-            <BalanceCard dashboard={dashboard} />
-            <Todos dashboard={dashboard} />
-            <CampaignBanners />
-            <MunicipalityCards dashboard={dashboard} />
-          </View>
-        )}
+        {(dashboard) => <YearOverview dashboard={dashboard} />}
       </QueryView>
     </Screen>
   );

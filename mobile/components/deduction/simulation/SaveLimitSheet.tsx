@@ -1,4 +1,9 @@
-import { savedLimit as savedLimitSchema, type Simulation, type SimulationInputs, wordedIn } from '@hometown-tax/contract';
+import {
+  savedLimit as savedLimitSchema,
+  type Simulation,
+  type SimulationInputs,
+  wordedIn,
+} from '@hometown-tax/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +33,9 @@ export function SaveLimitSheet({ figures, inputs, savedLimit, onClose }: SaveLim
   const estimates = [
     { label: t('simulation.byLaw', { year: figures.lawYear }), limit: figures.statutoryLimit },
     { label: t('simulation.standard'), limit: figures.limit },
-  ].sort((a, b) => a.limit - b.limit);
+  ]
+    .sort((a, b) => a.limit - b.limit)
+    .slice(0, figures.limit === figures.statutoryLimit ? 1 : 2);
 
   const [choice, setChoice] = useState<number | 'own'>(0);
   const [own, setOwn] = useState(savedLimit === null ? '' : withCommas(savedLimit));
@@ -36,7 +43,10 @@ export function SaveLimitSheet({ figures, inputs, savedLimit, onClose }: SaveLim
   const [gaveElsewhere, setGaveElsewhere] = useState(false);
 
   async function save(): Promise<void> {
-    const limit = savedLimitSchema.safeParse(choice === 'own' ? own : estimates[choice]?.limit, wordedIn[language]);
+    const limit = savedLimitSchema.safeParse(
+      choice === 'own' ? own : estimates[choice]?.limit,
+      wordedIn[language],
+    );
     setOwnError(limit.error?.issues[0]?.message);
     if (!limit.success) return;
     const { error } = await updatePlan({ params: { year }, body: { simulatedLimit: limit.data, inputs } });
@@ -52,7 +62,12 @@ export function SaveLimitSheet({ figures, inputs, savedLimit, onClose }: SaveLim
     <>
       <OfflineNotice />
       {update.error && <Banner tone="bad" message={toApiError(update.error).message} />}
-      <Button writes label={t(gaveElsewhere ? 'save.andEnter' : 'common:save')} busy={update.isLoading} onPress={save} />
+      <Button
+        writes
+        label={t(gaveElsewhere ? 'save.andEnter' : 'common:save')}
+        busy={update.isLoading}
+        onPress={save}
+      />
     </>
   );
 
@@ -60,11 +75,26 @@ export function SaveLimitSheet({ figures, inputs, savedLimit, onClose }: SaveLim
     <Sheet visible title={t('save.title', { year })} onClose={onClose} footer={footer}>
       <View role="radiogroup" aria-label={t('save.title', { year })} className="gap-2">
         {estimates.map(({ label, limit }, index) => (
-          <ChoiceCard key={label} title={yen(limit)} detail={label} badge={index === 0 ? t('save.recommended') : undefined} chosen={choice === index} onChoose={() => setChoice(index)} />
+          <ChoiceCard
+            key={label}
+            title={yen(limit)}
+            detail={label}
+            badge={index === 0 ? t('save.recommended') : undefined}
+            chosen={choice === index}
+            onChoose={() => setChoice(index)}
+          />
         ))}
         <ChoiceCard title={t('save.own')} chosen={choice === 'own'} onChoose={() => setChoice('own')} />
       </View>
-      {choice === 'own' && <AmountInput autoFocus label={t('save.ownLabel')} value={own} error={ownError} onChangeText={setOwn} />}
+      {choice === 'own' && (
+        <AmountInput
+          autoFocus
+          label={t('save.ownLabel')}
+          value={own}
+          error={ownError}
+          onChangeText={setOwn}
+        />
+      )}
       <View>
         <Text bold>{t('save.elsewhere', { year })}</Text>
         <Text variant="small" tone="muted">
