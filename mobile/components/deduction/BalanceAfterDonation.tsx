@@ -25,9 +25,17 @@ export function BalanceAfterDonation({ amount }: { amount: number }): ReactEleme
 
   const after = dashboard.balance - amount;
   return (
-    <View aria-live="polite" className={`rounded-card px-4 py-2 ${after < 0 ? 'bg-bad-soft' : 'bg-accent-soft'}`}>
+    <View
+      aria-live="polite"
+      className={`rounded-card px-4 py-2 ${after < 0 ? 'bg-bad-soft' : 'bg-accent-soft'}`}
+    >
       <Fact label={t('balance.now')} value={format.yen(dashboard.balance)} />
-      <Fact bold label={t('balance.after')} value={format.yen(after)} tone={after < 0 ? 'bad-text' : 'accent'} />
+      <Fact
+        bold
+        label={t('balance.after')}
+        value={format.yen(after)}
+        tone={after < 0 ? 'bad-text' : 'accent'}
+      />
       <OverLimit balance={after} />
       {offline && (
         <Text variant="caption" tone="muted">

@@ -14,7 +14,12 @@ export function Disclosure({ title, detail, startsOpen = false, children }: Disc
   const [open, setOpen] = useState(startsOpen);
   return (
     <View className="border-b border-line">
-      <Pressable role="button" aria-expanded={open} onPress={() => setOpen(!open)} className="min-h-12 flex-row items-center gap-3 py-2.5 active:opacity-60">
+      <Pressable
+        role="button"
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        className="min-h-12 flex-row items-center gap-3 py-2.5 active:opacity-60"
+      >
         <View className="flex-1">
           <Text bold>{title}</Text>
           {detail ? (

@@ -14,11 +14,23 @@ export function YearSwitch({ year, latest, onChange }: YearSwitchProps): ReactEl
   const { t } = useTranslation('deduction');
   return (
     <View className="flex-row items-center self-center rounded-pill bg-field">
-      <IconButton bare icon="chevron-back" label={t('year.previous')} disabled={year <= FIRST_DONATION_YEAR} onPress={() => onChange(year - 1)} />
+      <IconButton
+        bare
+        icon="chevron-back"
+        label={t('year.previous')}
+        disabled={year <= FIRST_DONATION_YEAR}
+        onPress={() => onChange(year - 1)}
+      />
       <Text bold aria-live="polite">
         {t('year.name', { year })}
       </Text>
-      <IconButton bare icon="chevron-forward" label={t('year.next')} disabled={year >= latest} onPress={() => onChange(year + 1)} />
+      <IconButton
+        bare
+        icon="chevron-forward"
+        label={t('year.next')}
+        disabled={year >= latest}
+        onPress={() => onChange(year + 1)}
+      />
     </View>
   );
 }

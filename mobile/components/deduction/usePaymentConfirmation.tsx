@@ -28,15 +28,26 @@ function Warning({ warning }: { warning: PaymentWarning }): ReactElement {
   if (warning.kind !== 'over_limit') {
     const years = { year: warning.fiscalYear, next: warning.fiscalYear + 1, last: warning.fiscalYear - 1 };
     return (
-      <Banner tone="caution" title={t(`warnings.${warning.kind}.title`, years)} message={t(`warnings.${warning.kind}.text`, years)} />
+      <Banner
+        tone="caution"
+        title={t(`warnings.${warning.kind}.title`, years)}
+        message={t(`warnings.${warning.kind}.text`, years)}
+      />
     );
   }
-  const figures = { excess: yen(warning.excess), limit: yen(warning.limit), inProgress: yen(warning.inProgress) };
+  const figures = {
+    excess: yen(warning.excess),
+    limit: yen(warning.limit),
+    inProgress: yen(warning.inProgress),
+  };
   return (
     <Banner
       tone="bad"
       title={t('warnings.over_limit.title', figures)}
-      message={t(warning.inProgress > 0 ? 'warnings.over_limit.withOthers' : 'warnings.over_limit.text', figures)}
+      message={t(
+        warning.inProgress > 0 ? 'warnings.over_limit.withOthers' : 'warnings.over_limit.text',
+        figures,
+      )}
     />
   );
 }
@@ -59,7 +70,8 @@ export function usePaymentConfirmation(): PaymentConfirmation {
   }
 
   return {
-    confirmBeforePaying: async (query) => ask((await dispatch(paymentWarningsQuery.fetch({ query }))).warnings),
+    confirmBeforePaying: async (query) =>
+      ask((await dispatch(paymentWarningsQuery.fetch({ query }))).warnings),
     confirmRefusal: (details) => ask(paymentWarningList.parse(details).warnings),
   };
 }

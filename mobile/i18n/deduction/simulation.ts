@@ -32,9 +32,7 @@ export const simulation = translations({
         noLevy: 'この条件では住民税の所得割がかからないため、寄付をしても住民税からは控除されません。',
       },
       noTable: '{{year}}年の税制には未対応のため、最新の{{lawYear}}年の税制で計算しています。',
-      safer: '安心の目安（低いほう）',
-      save: '上限額を保存',
-      signInToSave: 'ログインして保存',
+      save: '保存',
       notFor:
         '給与収入のみの方向けの目安です。事業・不動産・年金・株式などの所得がある方や、障害者控除・ひとり親控除などを受ける方には当てはまりません。正確な金額は、お住まいの市区町村や税理士にご確認ください。',
     },
@@ -184,9 +182,7 @@ export const simulation = translations({
           'At this income you pay no income-based resident tax, so there is none for a donation to reduce.',
       },
       noTable: 'We have no table for {{year}}, so this uses the newest law we have, that of {{lawYear}}.',
-      safer: 'Safer estimate',
-      save: 'Save limit',
-      signInToSave: 'Sign in to save',
+      save: 'Save',
       notFor:
         'This is an estimate for people whose only income is a salary. It does not fit those with business, property, pension or investment income, or who claim the disability or single-parent deduction. Your municipality or a tax accountant can give the exact figure.',
     },

@@ -20,6 +20,11 @@ export const deductionArea: Area<DeductionParams> = {
     Simulation: { component: Simulation, path: 'simulation', parse },
     Deduction: { component: Deduction, path: 'deduction', parse, donorOnly: true },
     OutsideDonations: { component: OutsideDonations, path: 'outside-donations', parse, donorOnly: true },
-    OutsideDonationEditor: { component: OutsideDonationEditor, path: 'outside-donations/:year/edit', parse, donorOnly: true },
+    OutsideDonationEditor: {
+      component: OutsideDonationEditor,
+      path: 'outside-donations/:year/edit',
+      parse,
+      donorOnly: true,
+    },
   },
 };

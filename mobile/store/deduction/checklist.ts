@@ -17,7 +17,9 @@ export const moveNoticesQuery = defineQuery(listMoveNotices, { tags: ['Deduction
 export const summaryQuery = defineQuery(getDonationSummary);
 
 /** Every tick goes through the queue, online too, so that one made as the signal drops is not lost. */
-export const ticks = defineWantedValues<boolean>('tasks', (id, done) => taskUpdate.send({ body: { id, done } }));
+export const ticks = defineWantedValues<boolean>('tasks', (id, done) =>
+  taskUpdate.send({ body: { id, done } }),
+);
 
 /** The server's checklist, with the ticks that are still on their way laid over it. */
 export function useChecklist(year: number | undefined): Read<DeductionChecklist> & { unsent: number } {
@@ -26,7 +28,11 @@ export function useChecklist(year: number | undefined): Read<DeductionChecklist>
   // The reply that chose the year stays on show while that year is asked for by name.
   const reply = query.currentData ?? (query.data?.fiscalYear === year ? query.data : undefined);
   const currentData = useMemo(
-    () => reply && { ...reply, items: reply.items.map((task) => ({ ...task, done: pending[task.id] ?? task.done })) },
+    () =>
+      reply && {
+        ...reply,
+        items: reply.items.map((task) => ({ ...task, done: pending[task.id] ?? task.done })),
+      },
     [reply, pending],
   );
   return { ...query, currentData, unsent: Object.keys(pending).length };

@@ -18,7 +18,9 @@ export type CountName = (typeof householdCounts | typeof detailCounts)[number];
 export type AmountName = 'salary' | 'socialInsurance' | (typeof detailAmounts)[number];
 
 /** The simulation's form. Amounts stay as they were typed, and a field that is absent is blank. */
-export type TypedInputs = Partial<Record<AmountName, string> & Record<CountName, number> & { spouse: boolean }>;
+export type TypedInputs = Partial<
+  Record<AmountName, string> & Record<CountName, number> & { spouse: boolean }
+>;
 
 export interface Reading {
   /** Undefined while the salary is blank or any field is wrong. */

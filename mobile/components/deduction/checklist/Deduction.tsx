@@ -28,7 +28,11 @@ export function Deduction({ route, navigation }: ScreenProps<'Deduction'>): Reac
 
   return (
     <Screen title={t('checklist.title')} onRefresh={query.refetch}>
-      <YearSwitch year={asked ?? fiscalYear ?? currentYear} latest={currentYear} onChange={(year) => navigation.setParams({ year })} />
+      <YearSwitch
+        year={asked ?? fiscalYear ?? currentYear}
+        latest={currentYear}
+        onChange={(year) => navigation.setParams({ year })}
+      />
       <QueryView query={query} skeleton={<CardsSkeleton />}>
         {(checklist) => (
           <>
@@ -36,7 +40,12 @@ export function Deduction({ route, navigation }: ScreenProps<'Deduction'>): Reac
             {checklist.donations.length > 0 && <Progress checklist={checklist} />}
             <RouteChoice checklist={checklist} />
             {offline && (
-              <Banner icon="cloud-offline-outline" message={query.unsent > 0 ? t('checklist.unsent', { count: query.unsent }) : t('checklist.offline')} />
+              <Banner
+                icon="cloud-offline-outline"
+                message={
+                  query.unsent > 0 ? t('checklist.unsent', { count: query.unsent }) : t('checklist.offline')
+                }
+              />
             )}
             {checklist.donations.length > 0 ? (
               <>

@@ -20,5 +20,14 @@ export function PrintSummary({ year }: { year: number }): ReactElement {
     if (page) await printHtml(page).catch(() => undefined);
   }
 
-  return <Button variant="outline" icon="print-outline" label={t('checklist.print')} busy={busy} disabled={useOffline()} onPress={print} />;
+  return (
+    <Button
+      variant="outline"
+      icon="print-outline"
+      label={t('checklist.print')}
+      busy={busy}
+      disabled={useOffline()}
+      onPress={print}
+    />
+  );
 }

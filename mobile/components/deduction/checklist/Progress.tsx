@@ -6,7 +6,8 @@ import { Badge, Card, ProgressBar, Text, type Tone } from '@/components/common';
 import { useFormat } from '@/i18n';
 import { useDaysLeft } from '../useDaysLeft';
 
-const urgencyOf = (daysLeft: number): Tone => (daysLeft <= 3 ? 'bad' : daysLeft <= 14 ? 'caution' : 'neutral');
+const urgencyOf = (daysLeft: number): Tone =>
+  daysLeft <= 3 ? 'bad' : daysLeft <= 14 ? 'caution' : 'neutral';
 
 export function Progress({ checklist }: { checklist: DeductionChecklist }): ReactElement {
   const { t } = useTranslation('deduction');
@@ -25,11 +26,19 @@ export function Progress({ checklist }: { checklist: DeductionChecklist }): Reac
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="title">{format.date(deadline)}</Text>
           <View>
-            {finished ? <Badge tone="good" icon="checkmark" label={t('checklist.finished')} /> : <Badge tone={urgencyOf(daysLeft)} label={daysLeftIn(daysLeft)} />}
+            {finished ? (
+              <Badge tone="good" icon="checkmark" label={t('checklist.finished')} />
+            ) : (
+              <Badge tone={urgencyOf(daysLeft)} label={daysLeftIn(daysLeft)} />
+            )}
           </View>
         </View>
       </View>
-      <ProgressBar label={t('checklist.progress')} value={done / items.length} tone={finished ? 'good' : 'accent'} />
+      <ProgressBar
+        label={t('checklist.progress')}
+        value={done / items.length}
+        tone={finished ? 'good' : 'accent'}
+      />
       <Text variant="small" aria-live="polite">
         {t('checklist.done', { done, total: items.length })}
       </Text>

@@ -1,4 +1,9 @@
-import { type DeductionChecklist, type DeductionRoute, deductionRoutes, ONE_STOP_MAX_MUNICIPALITIES } from '@hometown-tax/contract';
+import {
+  type DeductionChecklist,
+  type DeductionRoute,
+  deductionRoutes,
+  ONE_STOP_MAX_MUNICIPALITIES,
+} from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,7 +36,15 @@ export function RouteWarnings({ checklist }: Props): ReactElement {
   if (reasons.length === 0) return <RouteSwitched routeReason={checklist.routeReason} />;
   return (
     <Banner tone="caution" title={t('route.needsReturn')} message={reasons.join('\n')}>
-      <Button writes compact variant="accent" busy={busy} label={t('route.switch')} onPress={() => choose('tax_return')} className="mt-2" />
+      <Button
+        writes
+        compact
+        variant="accent"
+        busy={busy}
+        label={t('route.switch')}
+        onPress={() => choose('tax_return')}
+        className="mt-2"
+      />
     </Banner>
   );
 }

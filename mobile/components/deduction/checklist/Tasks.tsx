@@ -1,4 +1,9 @@
-import { type ClaimedDonation, type DeductionChecklist, type DeductionTask, municipalityLabel } from '@hometown-tax/contract';
+import {
+  type ClaimedDonation,
+  type DeductionChecklist,
+  type DeductionTask,
+  municipalityLabel,
+} from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,10 +24,23 @@ function Task({ task, donation }: { task: DeductionTask; donation?: ClaimedDonat
     return t(`tasks.${task.kind}.how`);
   }
 
-  return <Checkbox label={t(`tasks.${task.kind}.label`)} detail={howTo()} value={task.done} onChange={(done) => void dispatch(ticks.want(task.id, done))} />;
+  return (
+    <Checkbox
+      label={t(`tasks.${task.kind}.label`)}
+      detail={howTo()}
+      value={task.done}
+      onChange={(done) => void dispatch(ticks.want(task.id, done))}
+    />
+  );
 }
 
-function DonationTasks({ donation, tasks }: { donation: ClaimedDonation; tasks: DeductionTask[] }): ReactElement {
+function DonationTasks({
+  donation,
+  tasks,
+}: {
+  donation: ClaimedDonation;
+  tasks: DeductionTask[];
+}): ReactElement {
   const { t } = useTranslation('deduction');
   const format = useFormat();
   const { municipality, title, amount, donatedOn, enteredByDonor } = donation;
@@ -34,7 +52,9 @@ function DonationTasks({ donation, tasks }: { donation: ClaimedDonation; tasks: 
       <Card className="pb-2">
         <View className="mb-1 gap-0.5 border-b border-line pb-3">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-            <Text bold className="shrink">{name}</Text>
+            <Text bold className="shrink">
+              {name}
+            </Text>
             <Text bold>{format.yen(amount)}</Text>
           </View>
           <Text variant="small" tone="muted" numberOfLines={2}>
@@ -45,7 +65,15 @@ function DonationTasks({ donation, tasks }: { donation: ClaimedDonation; tasks: 
         {tasks.map((task) => (
           <Task key={task.id} task={task} donation={donation} />
         ))}
-        {link ? <Button compact variant="link" icon="open-outline" label={t('tasks.openLink')} onPress={() => openLink(link)} /> : null}
+        {link ? (
+          <Button
+            compact
+            variant="link"
+            icon="open-outline"
+            label={t('tasks.openLink')}
+            onPress={() => openLink(link)}
+          />
+        ) : null}
       </Card>
     </View>
   );
@@ -54,7 +82,8 @@ function DonationTasks({ donation, tasks }: { donation: ClaimedDonation; tasks: 
 export function Tasks({ checklist }: { checklist: DeductionChecklist }): ReactElement {
   const { t } = useTranslation('deduction');
   const tasksOf = new Map<string | null, DeductionTask[]>();
-  for (const task of checklist.items) tasksOf.set(task.donationId, [...(tasksOf.get(task.donationId) ?? []), task]);
+  for (const task of checklist.items)
+    tasksOf.set(task.donationId, [...(tasksOf.get(task.donationId) ?? []), task]);
 
   return (
     <Section title={t('checklist.list')}>

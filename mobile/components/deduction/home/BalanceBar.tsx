@@ -25,11 +25,17 @@ export function BalanceBar({ donatedHere, donatedElsewhere, balance }: BalanceBa
       <View aria-hidden className="gap-1">
         <View className="h-3.5 flex-row overflow-hidden rounded-full bg-line">
           {parts.map(({ label, amount, color }) => (
-            <View key={label} style={{ flexGrow: amount, minWidth: amount > 0 ? 4 : 0, backgroundColor: color }} />
+            <View
+              key={label}
+              style={{ flexGrow: amount, minWidth: amount > 0 ? 4 : 0, backgroundColor: color }}
+            />
           ))}
         </View>
         {balance < 0 && (
-          <View className="h-1 min-w-1 self-end rounded-full bg-bad" style={{ width: `${(100 * -balance) / (donatedHere + donatedElsewhere)}%` }} />
+          <View
+            className="h-1 min-w-1 self-end rounded-full bg-bad"
+            style={{ width: `${(100 * -balance) / (donatedHere + donatedElsewhere)}%` }}
+          />
         )}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
@@ -37,9 +43,13 @@ export function BalanceBar({ donatedHere, donatedElsewhere, balance }: BalanceBa
           <View key={label} accessible>
             <View className="flex-row items-center gap-1.5">
               <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
-              <Text variant="caption" tone="muted">{label}</Text>
+              <Text variant="caption" tone="muted">
+                {label}
+              </Text>
             </View>
-            <Text variant="small" bold>{yen(amount)}</Text>
+            <Text variant="small" bold>
+              {yen(amount)}
+            </Text>
           </View>
         ))}
       </View>

@@ -15,7 +15,8 @@ export function BalanceCard({ dashboard }: { dashboard: Dashboard }): ReactEleme
   const navigation = useAppNavigation();
   const { year, currentYear, donated, limit, balance } = dashboard;
   const total = <Fact bold label={t('balance.donated', { year })} value={yen(donated)} />;
-  if (limit === null || balance === null) return <SimulationInvite year={year}>{donated > 0 && total}</SimulationInvite>;
+  if (limit === null || balance === null)
+    return <SimulationInvite year={year}>{donated > 0 && total}</SimulationInvite>;
 
   return (
     <Card raised className="gap-3 pb-1">
@@ -32,7 +33,13 @@ export function BalanceCard({ dashboard }: { dashboard: Dashboard }): ReactEleme
       <View className="border-t border-line pt-1.5">
         {total}
         <Fact bold label={t('balance.limit')} value={yen(limit)} />
-        <Button compact variant="link" icon="calculator-outline" label={t('balance.review')} onPress={() => navigation.navigate('Simulation', { year })} />
+        <Button
+          compact
+          variant="link"
+          icon="calculator-outline"
+          label={t('balance.review')}
+          onPress={() => navigation.navigate('Simulation', { year })}
+        />
       </View>
     </Card>
   );

@@ -11,10 +11,22 @@ const SHOWN_AT_FIRST = 10;
 export function NoDonations({ pastYear }: { pastYear?: number }): ReactElement {
   const { t } = useTranslation('deduction');
   if (pastYear) return <EmptyState drawing="town" message={t('home.noneIn', { year: pastYear })} />;
-  return <EmptyState drawing="gift" message={t('home.none')} action={{ label: t('home.search'), icon: 'search', onPress: () => openTab('Search') }} />;
+  return (
+    <EmptyState
+      drawing="gift"
+      message={t('home.none')}
+      action={{ label: t('home.search'), icon: 'search', onPress: () => openTab('Search') }}
+    />
+  );
 }
 
-function MunicipalityCard({ standing, year }: { standing: MunicipalityStanding; year: number }): ReactElement {
+function MunicipalityCard({
+  standing,
+  year,
+}: {
+  standing: MunicipalityStanding;
+  year: number;
+}): ReactElement {
   const { t } = useTranslation('deduction');
   const { yen, language } = useFormat();
   const navigation = useAppNavigation();
@@ -28,7 +40,9 @@ function MunicipalityCard({ standing, year }: { standing: MunicipalityStanding; 
     <Card onPress={open} className="flex-row items-center gap-2">
       <View className="flex-1 gap-2">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text bold className="shrink">{municipalityLabel(standing, language)}</Text>
+          <Text bold className="shrink">
+            {municipalityLabel(standing, language)}
+          </Text>
           <Text bold>{yen(amount)}</Text>
         </View>
         <View className="flex-row flex-wrap gap-1.5">
@@ -39,7 +53,9 @@ function MunicipalityCard({ standing, year }: { standing: MunicipalityStanding; 
           ) : (
             <Badge tone="good" icon="checkmark" label={t('cards.stepsDone')} />
           )}
-          {amountElsewhere > 0 && <Badge tone="caution" label={t('cards.elsewhere', { amount: yen(amountElsewhere) })} />}
+          {amountElsewhere > 0 && (
+            <Badge tone="caution" label={t('cards.elsewhere', { amount: yen(amountElsewhere) })} />
+          )}
         </View>
       </View>
       <Icon name="chevron-forward" size={18} tone="muted" />
@@ -68,10 +84,17 @@ export function MunicipalityCards({ dashboard }: { dashboard: Dashboard }): Reac
           {shown.map((standing) => (
             <MunicipalityCard key={standing.code} standing={standing} year={year} />
           ))}
-          {shown.length < municipalities.length && <Button variant="quiet" label={t('cards.showAll')} onPress={() => setShowAll(true)} />}
+          {shown.length < municipalities.length && (
+            <Button variant="quiet" label={t('cards.showAll')} onPress={() => setShowAll(true)} />
+          )}
         </Section>
       )}
-      <Row icon="add-circle-outline" title={t('outside.title')} detail={t('outside.short')} onPress={() => navigation.navigate('OutsideDonations', { year })} />
+      <Row
+        icon="add-circle-outline"
+        title={t('outside.title')}
+        detail={t('outside.short')}
+        onPress={() => navigation.navigate('OutsideDonations', { year })}
+      />
     </View>
   );
 }

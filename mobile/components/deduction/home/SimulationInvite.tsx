@@ -21,7 +21,11 @@ export function SimulationInvite({ year, children }: { year?: number; children?:
       <Text variant="small" tone="muted">
         {t('invite.text')}
       </Text>
-      <Button variant="accent" label={t('invite.action')} onPress={() => navigation.navigate('Simulation', { year })} />
+      <Button
+        variant="accent"
+        label={t('invite.action')}
+        onPress={() => navigation.navigate('Simulation', { year })}
+      />
       {children}
     </Card>
   );

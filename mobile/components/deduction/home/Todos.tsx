@@ -55,16 +55,43 @@ export function Todos({ dashboard }: { dashboard: Dashboard }): ReactElement {
           tone="caution"
           icon="alarm"
           title={t('home.lastYearOpen', { year: year - 1, count: lastYear.openTasks })}
-          message={t('home.lastYearDue', { date: format.date(lastYear.deadline), left: daysLeft(lastYear.daysLeft) })}
+          message={t('home.lastYearDue', {
+            date: format.date(lastYear.deadline),
+            left: daysLeft(lastYear.daysLeft),
+          })}
           action={{ label: t('home.openSteps'), onPress: () => openSteps(year - 1) }}
         />
       )}
       <RouteSwitched routeReason={routeReason} onOpenSteps={() => openSteps(year)} />
       <View className="flex-row flex-wrap gap-3">
-        <Tile label={t('todos.pay')} count={todos.pay} icon="card-outline" tone="caution" onPress={() => navigation.navigate('Donations', { filter: 'pay' })} />
-        <Tile label={t('todos.awaitingGift')} count={todos.awaitingGift} icon="cube-outline" tone="cold" onPress={() => openTab('Deliveries')} />
-        <Tile label={t('todos.review')} count={todos.review} icon="star-outline" tone="good" onPress={() => navigation.navigate('Donations', { filter: 'review' })} />
-        <Tile label={t('todos.deduction')} count={todos.deduction} icon="document-text-outline" tone="accent" onPress={() => openSteps(lastYear ? year - 1 : year)} />
+        <Tile
+          label={t('todos.pay')}
+          count={todos.pay}
+          icon="card-outline"
+          tone="caution"
+          onPress={() => navigation.navigate('Donations', { filter: 'pay' })}
+        />
+        <Tile
+          label={t('todos.awaitingGift')}
+          count={todos.awaitingGift}
+          icon="cube-outline"
+          tone="cold"
+          onPress={() => openTab('Deliveries')}
+        />
+        <Tile
+          label={t('todos.review')}
+          count={todos.review}
+          icon="star-outline"
+          tone="good"
+          onPress={() => navigation.navigate('Donations', { filter: 'review' })}
+        />
+        <Tile
+          label={t('todos.deduction')}
+          count={todos.deduction}
+          icon="document-text-outline"
+          tone="accent"
+          onPress={() => openSteps(lastYear ? year - 1 : year)}
+        />
       </View>
     </Section>
   );

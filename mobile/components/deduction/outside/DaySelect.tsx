@@ -14,7 +14,10 @@ interface DaySelectProps {
 }
 
 const range = (first: number, last: number, label: (value: number) => string): Option<number>[] =>
-  Array.from({ length: last - first + 1 }, (_, index) => ({ value: first + index, label: label(first + index) }));
+  Array.from({ length: last - first + 1 }, (_, index) => ({
+    value: first + index,
+    label: label(first + index),
+  }));
 
 const daysIn = (year: number, month: number): number => new Date(Date.UTC(year, month, 0)).getUTCDate();
 
@@ -34,13 +37,30 @@ export function DaySelect({ value, latestYear, error, onChange }: DaySelectProps
   const days = range(1, daysIn(year, month), (each) => t('outside.dayName', { day: each }));
   return (
     <View className="gap-2">
-      <Select label={t('outside.year')} options={years} value={year} onChange={(chosen) => change({ year: chosen })} />
+      <Select
+        label={t('outside.year')}
+        options={years}
+        value={year}
+        onChange={(chosen) => change({ year: chosen })}
+      />
       <View className="flex-row gap-2">
         <View className="flex-1">
-          <Select hideLabel label={t('outside.month')} options={months} value={month} onChange={(chosen) => change({ month: chosen })} />
+          <Select
+            hideLabel
+            label={t('outside.month')}
+            options={months}
+            value={month}
+            onChange={(chosen) => change({ month: chosen })}
+          />
         </View>
         <View className="flex-1">
-          <Select hideLabel label={t('outside.day')} options={days} value={day} onChange={(chosen) => change({ day: chosen })} />
+          <Select
+            hideLabel
+            label={t('outside.day')}
+            options={days}
+            value={day}
+            onChange={(chosen) => change({ day: chosen })}
+          />
         </View>
       </View>
       <FieldError message={error} />

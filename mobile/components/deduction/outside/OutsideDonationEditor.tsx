@@ -4,7 +4,16 @@ import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MunicipalityPicker } from '@/components/catalogue/MunicipalityPicker';
-import { Button, EmptyState, FormScreen, QueryView, Screen, TextField, useConfirm, useSchemaForm } from '@/components/common';
+import {
+  Button,
+  EmptyState,
+  FormScreen,
+  QueryView,
+  Screen,
+  TextField,
+  useConfirm,
+  useSchemaForm,
+} from '@/components/common';
 import { FormSkeleton } from '@/components/skeletons';
 import { type ScreenProps, useAppNavigation } from '@/routes/navigation';
 import { showFailure, showToast } from '@/services/toast';
@@ -39,7 +48,14 @@ function Editor({ year, saved }: { year: number; saved?: OutsideDonation }): Rea
   });
 
   async function remove(id: string): Promise<void> {
-    if (!(await confirm({ message: t('outside.removeQuestion'), confirmLabel: t('common:delete'), danger: true }))) return;
+    if (
+      !(await confirm({
+        message: t('outside.removeQuestion'),
+        confirmLabel: t('common:delete'),
+        danger: true,
+      }))
+    )
+      return;
     setRemoving(true);
     try {
       await dispatch(outsideDonationRemoval.send({ params: { id } }));
@@ -59,12 +75,24 @@ function Editor({ year, saved }: { year: number; saved?: OutsideDonation }): Rea
       submitLabel={t('common:save')}
       onSubmit={async (body) => {
         const { fiscalYear } = await dispatch(
-          saved ? outsideDonationUpdate.send({ params: { id: saved.id }, body }) : outsideDonationCreation.send({ body: { ...body, id: newId } }),
+          saved
+            ? outsideDonationUpdate.send({ params: { id: saved.id }, body })
+            : outsideDonationCreation.send({ body: { ...body, id: newId } }),
         );
         showToast(t('common:saved'));
         navigation.popTo('OutsideDonations', { year: fiscalYear });
       }}
-      below={saved && <Button writes variant="dangerLink" label={t('outside.remove')} busy={removing} onPress={() => remove(saved.id)} />}
+      below={
+        saved && (
+          <Button
+            writes
+            variant="dangerLink"
+            label={t('outside.remove')}
+            busy={removing}
+            onPress={() => remove(saved.id)}
+          />
+        )
+      }
     >
       <Controller
         control={form.control}
@@ -86,14 +114,25 @@ function Editor({ year, saved }: { year: number; saved?: OutsideDonation }): Rea
         control={form.control}
         name="amount"
         render={({ field, fieldState }) => (
-          <AmountInput ref={field.ref} label={t('outside.amount')} value={String(field.value)} error={fieldState.error?.message} onChangeText={field.onChange} />
+          <AmountInput
+            ref={field.ref}
+            label={t('outside.amount')}
+            value={String(field.value)}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
         )}
       />
       <Controller
         control={form.control}
         name="donatedOn"
         render={({ field, fieldState }) => (
-          <DaySelect value={field.value} latestYear={japanYear(now)} error={fieldState.error?.message} onChange={field.onChange} />
+          <DaySelect
+            value={field.value}
+            latestYear={japanYear(now)}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
         )}
       />
       <TextField optional name="note" label={t('outside.note')} hint={t('outside.noteHint')} />

@@ -2,7 +2,17 @@ import { municipalityLabel } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, EmptyState, Fact, OfflineNotice, QueryView, Row, Screen, Text } from '@/components/common';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Fact,
+  OfflineNotice,
+  QueryView,
+  Row,
+  Screen,
+  Text,
+} from '@/components/common';
 import { useFormat } from '@/i18n';
 import type { ScreenProps } from '@/routes/navigation';
 import { useCurrentYear, useDashboard } from '@/store/deduction/dashboard';
@@ -18,7 +28,8 @@ export function OutsideDonations({ route, navigation }: ScreenProps<'OutsideDona
   const year = route.params?.year ?? currentYear;
   const query = outsideDonationsQuery.useQuery({ query: { year } });
   const dashboard = useDashboard(year === currentYear ? undefined : year).currentData;
-  const edit = (donationId?: string): void => navigation.navigate('OutsideDonationEditor', { year, donationId });
+  const edit = (donationId?: string): void =>
+    navigation.navigate('OutsideDonationEditor', { year, donationId });
 
   const footer = (
     <>
@@ -29,7 +40,11 @@ export function OutsideDonations({ route, navigation }: ScreenProps<'OutsideDona
 
   return (
     <Screen title={t('outside.title')} onRefresh={query.refetch} footer={footer}>
-      <YearSwitch year={year} latest={currentYear} onChange={(chosen) => navigation.setParams({ year: chosen })} />
+      <YearSwitch
+        year={year}
+        latest={currentYear}
+        onChange={(chosen) => navigation.setParams({ year: chosen })}
+      />
       <QueryView query={query}>
         {({ items }) =>
           items.length === 0 ? (
@@ -42,7 +57,12 @@ export function OutsideDonations({ route, navigation }: ScreenProps<'OutsideDona
                   <Card className="py-2">
                     <Fact bold label={t('outside.total')} value={format.yen(dashboard.donatedElsewhere)} />
                     {dashboard.balance !== null && (
-                      <Fact bold label={t('balance.title')} value={format.yen(dashboard.balance)} tone={dashboard.balance < 0 ? 'bad-text' : 'accent'} />
+                      <Fact
+                        bold
+                        label={t('balance.title')}
+                        value={format.yen(dashboard.balance)}
+                        tone={dashboard.balance < 0 ? 'bad-text' : 'accent'}
+                      />
                     )}
                     <OverLimit balance={dashboard.balance ?? 0} />
                   </Card>

@@ -19,10 +19,20 @@ const steps = [
 function Pair({ label, values, bold }: { label?: string; values: string[]; bold?: boolean }): ReactElement {
   return (
     <View accessible>
-      {label ? <Text variant="caption" tone="muted">{label}</Text> : null}
+      {label ? (
+        <Text variant="caption" tone="muted">
+          {label}
+        </Text>
+      ) : null}
       <View className="flex-row gap-3">
         {values.map((value, column) => (
-          <Text key={column} variant={label ? 'small' : 'caption'} tone={label ? 'body' : 'accent'} bold={bold} className="flex-1 text-right">
+          <Text
+            key={column}
+            variant={label ? 'small' : 'caption'}
+            tone={label ? 'body' : 'accent'}
+            bold={bold}
+            className="flex-1 text-right"
+          >
             {value}
           </Text>
         ))}
@@ -36,20 +46,32 @@ export function Breakdown({ figures }: { figures: Simulation }): ReactElement {
   const { yen } = useFormat();
   const { standard, statutory } = figures.breakdown;
   const valuesOf = (line: Line): string[] =>
-    [standard[line], statutory[line]].map((value) => (line === 'incomeTaxPercent' ? `${value}%` : yen(value)));
+    [standard[line], statutory[line]].map((value) =>
+      line === 'incomeTaxPercent' ? `${value}%` : yen(value),
+    );
   const isShown = (line: Line): boolean => standard[line] > 0 || statutory[line] > 0;
 
   return (
     <Disclosure title={t('breakdown.title')}>
       <View className="rounded-card bg-field px-3.5">
         {steps.map(({ result, lines }, index) => (
-          <Disclosure key={result} title={`${index + 1}. ${t(`breakdown.lines.${result}`)}`} detail={t(`breakdown.how.${result}`)} startsOpen={index === 0}>
-            <Pair bold values={[t('simulation.standard'), t('simulation.byLaw', { year: figures.lawYear })]} />
+          <Disclosure
+            key={result}
+            title={`${index + 1}. ${t(`breakdown.lines.${result}`)}`}
+            detail={t(`breakdown.how.${result}`)}
+            startsOpen={index === 0}
+          >
+            <Pair
+              bold
+              values={[t('simulation.standard'), t('simulation.byLaw', { year: figures.lawYear })]}
+            />
             {lines.filter(isShown).map((line) => (
               <Pair key={line} label={t(`breakdown.lines.${line}`)} values={valuesOf(line)} />
             ))}
             <Pair bold label={t(`breakdown.lines.${result}`)} values={valuesOf(result)} />
-            {result === 'limit' && statutory.heldBy && <Text variant="small">{t(`breakdown.heldBy.${statutory.heldBy}`)}</Text>}
+            {result === 'limit' && statutory.heldBy && (
+              <Text variant="small">{t(`breakdown.heldBy.${statutory.heldBy}`)}</Text>
+            )}
           </Disclosure>
         ))}
       </View>

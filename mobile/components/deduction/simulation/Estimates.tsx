@@ -21,10 +21,18 @@ function Figure({ label, limit, balance, lower }: FigureProps): ReactElement {
   const { t } = useTranslation('deduction');
   const { yen } = useFormat();
   return (
-    <View accessible role="group" aria-label={`${label} ${yen(limit)}, ${t('simulation.balance', { amount: yen(balance) })}`}
-      className={`min-w-[45%] grow rounded-card border p-3 ${lower ? 'border-accent bg-accent-soft' : 'border-line'}`}>
-      <Text variant="caption" bold tone="muted">{label}</Text>
-      <Text variant="title" tone={lower ? 'accent' : 'body'}>{yen(limit)}</Text>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${yen(limit)}, ${t('simulation.balance', { amount: yen(balance) })}`}
+      className={`min-w-[45%] grow rounded-card border p-3 ${lower ? 'border-accent bg-accent-soft' : 'border-line'}`}
+    >
+      <Text variant="caption" bold tone="muted">
+        {label}
+      </Text>
+      <Text variant="title" tone={lower ? 'accent' : 'body'}>
+        {yen(limit)}
+      </Text>
       <Text variant="caption" tone={balance < 0 ? 'bad-text' : 'muted'}>
         {t('simulation.balance', { amount: yen(balance) })}
       </Text>
@@ -32,7 +40,11 @@ function Figure({ label, limit, balance, lower }: FigureProps): ReactElement {
   );
 }
 
-function differenceOf({ limit, statutoryLimit, breakdown }: Simulation): 'noLevy' | 'same' | 'lawLower' | 'lawHigher' {
+function differenceOf({
+  limit,
+  statutoryLimit,
+  breakdown,
+}: Simulation): 'noLevy' | 'same' | 'lawLower' | 'lawHigher' {
   if (breakdown.statutory.heldBy === 'no_levy') return 'noLevy';
   if (limit === statutoryLimit) return 'same';
   return statutoryLimit < limit ? 'lawLower' : 'lawHigher';
@@ -46,8 +58,18 @@ function Figures({ figures }: { figures: Simulation }): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap gap-2.5">
-        <Figure label={t('simulation.standard')} limit={limit} balance={figures.balance} lower={limit < statutoryLimit} />
-        <Figure label={t('simulation.byLaw', { year: lawYear })} limit={statutoryLimit} balance={figures.statutoryBalance} lower={statutoryLimit <= limit} />
+        <Figure
+          label={t('simulation.standard')}
+          limit={limit}
+          balance={figures.balance}
+          lower={limit < statutoryLimit}
+        />
+        <Figure
+          label={t('simulation.byLaw', { year: lawYear })}
+          limit={statutoryLimit}
+          balance={figures.statutoryBalance}
+          lower={statutoryLimit <= limit}
+        />
       </View>
       <OverLimit balance={figures.recommendedBalance} />
       <Text variant="small">{t(`simulation.difference.${differenceOf(figures)}`, { year: lawYear })}</Text>
@@ -68,7 +90,10 @@ export function Estimates({ estimate, year }: { estimate: Estimate; year: number
           {(figures) => <Figures figures={figures} />}
         </QueryView>
       ) : (
-        <Banner icon="calculator-outline" message={t(hasErrors ? 'simulation.fixFields' : 'simulation.enterSalary')} />
+        <Banner
+          icon="calculator-outline"
+          message={t(hasErrors ? 'simulation.fixFields' : 'simulation.enterSalary')}
+        />
       )}
     </Section>
   );

@@ -65,10 +65,18 @@ export function InputFields({ year, typed, errors, onChange }: InputFieldsProps)
         onChange={(spouse) => onChange({ spouse })}
       />
       <View className="border-t border-line">
-        <Disclosure title={t('simulation.dependants')} detail={t('simulation.dependantsHint', { year })} startsOpen={anyFilled(householdCounts)}>
+        <Disclosure
+          title={t('simulation.dependants')}
+          detail={t('simulation.dependantsHint', { year })}
+          startsOpen={anyFilled(householdCounts)}
+        >
           {householdCounts.map(count)}
         </Disclosure>
-        <Disclosure title={t('simulation.detail')} detail={t('simulation.detailHint')} startsOpen={anyFilled(['socialInsurance', ...detailCounts, ...detailAmounts])}>
+        <Disclosure
+          title={t('simulation.detail')}
+          detail={t('simulation.detailHint')}
+          startsOpen={anyFilled(['socialInsurance', ...detailCounts, ...detailAmounts])}
+        >
           {amount('socialInsurance')}
           <Text variant="small" tone="muted" className="pt-2">
             {t('simulation.lawOnly', { year })}

@@ -12,7 +12,10 @@ import { InputFields } from './InputFields';
 import { LiveFigures } from './LiveFigures';
 import { SaveLimitSheet } from './SaveLimitSheet';
 
-function SimulationOf({ year, navigation }: { year: number } & Pick<ScreenProps<'Simulation'>, 'navigation'>): ReactElement {
+function SimulationOf({
+  year,
+  navigation,
+}: { year: number } & Pick<ScreenProps<'Simulation'>, 'navigation'>): ReactElement {
   const { t } = useTranslation('deduction');
   const signedIn = useSignedIn();
   const focused = useIsFocused();
@@ -27,10 +30,24 @@ function SimulationOf({ year, navigation }: { year: number } & Pick<ScreenProps<
   };
 
   return (
-    <Screen title={t('simulation.title')} footer={estimate.currentData && <LiveFigures figures={estimate.currentData} onSave={save} />}>
-      {form.origin === 'lastYear' && <Banner tone="accent" message={t('simulation.fromLastYear', { year, last: year - 1 })} />}
-      {form.origin === 'draft' && <Banner message={t('simulation.draft')} action={{ label: t('simulation.discardDraft'), onPress: form.discardDraft }} />}
-      {form.ready ? <InputFields year={year} typed={form.typed} errors={estimate.errors} onChange={form.change} /> : <FormSkeleton />}
+    <Screen
+      title={t('simulation.title')}
+      footer={estimate.currentData && <LiveFigures figures={estimate.currentData} onSave={save} />}
+    >
+      {form.origin === 'lastYear' && (
+        <Banner tone="accent" message={t('simulation.fromLastYear', { year, last: year - 1 })} />
+      )}
+      {form.origin === 'draft' && (
+        <Banner
+          message={t('simulation.draft')}
+          action={{ label: t('simulation.discardDraft'), onPress: form.discardDraft }}
+        />
+      )}
+      {form.ready ? (
+        <InputFields year={year} typed={form.typed} errors={estimate.errors} onChange={form.change} />
+      ) : (
+        <FormSkeleton />
+      )}
       <Estimates estimate={estimate} year={year} />
       <Text variant="caption" tone="muted">
         {t('simulation.notFor')}

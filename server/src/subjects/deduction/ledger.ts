@@ -50,7 +50,9 @@ const ledgersOf = (donors: SQL): SQL => sql`
 export const ownLedger = ledgersOf(sql`select ${userIdValue}`);
 
 const selectLedger = rawStatement<LedgerRow>(ownLedger);
-const selectLedgers = rawStatement<LedgerRow>(ledgersOf(sql`select unnest(${sql.placeholder('userIds')}::uuid[])`));
+const selectLedgers = rawStatement<LedgerRow>(
+  ledgersOf(sql`select unnest(${sql.placeholder('userIds')}::uuid[])`),
+);
 
 export const readLedger = async (db: Db, userId: string, year: number): Promise<LedgerRow> =>
   onlyRow(await selectLedger(db, { userId, year }));
@@ -65,7 +67,8 @@ export const choicesIn = ({ savedLimit, filesReturn, returnFiled }: LedgerRow, k
   returnFiled,
 });
 
-export const standingIn = (ledger: LedgerRow, key?: DonorKey): Standing => standingOf(ledger.donations, choicesIn(ledger, key));
+export const standingIn = (ledger: LedgerRow, key?: DonorKey): Standing =>
+  standingOf(ledger.donations, choicesIn(ledger, key));
 
 export const readStanding = async (db: Db, donor: KeyedDonor, year: number): Promise<Standing> =>
   standingIn(await readLedger(db, donor.id, year), donor.key);

@@ -33,7 +33,11 @@ const unknownMunicipality = { ja: 'この自治体コードは存在しません
 const ownedBy = (donor: KeyedDonor, condition?: SQL): SQL | undefined =>
   and(eq(outsideDonations.userId, donor.id), condition);
 
-export async function outsideDonationsOf(db: Db, donor: KeyedDonor, condition?: SQL): Promise<OutsideDonation[]> {
+export async function outsideDonationsOf(
+  db: Db,
+  donor: KeyedDonor,
+  condition?: SQL,
+): Promise<OutsideDonation[]> {
   const rows = await db
     .select({ donation: outsideDonations, municipality: municipalities })
     .from(outsideDonations)
@@ -62,11 +66,17 @@ async function save(
   { id, municipalityCode, amount, donatedOn, note }: z.output<typeof outsideDonationFields> & { id: string },
 ): Promise<OutsideDonation> {
   if (donatedOn > japanDay(clock.now())) throw invalidInput({ field: 'donatedOn', wording: inTheFuture });
-  const [municipality] = await tx.select().from(municipalities).where(eq(municipalities.code, municipalityCode));
+  const [municipality] = await tx
+    .select()
+    .from(municipalities)
+    .where(eq(municipalities.code, municipalityCode));
   if (!municipality) throw invalidInput({ field: 'municipalityCode', wording: unknownMunicipality });
 
   const fiscalYear = japanYear(donatedOn);
-  const others = ownedBy(donor, and(eq(outsideDonations.fiscalYear, fiscalYear), ne(outsideDonations.id, id)));
+  const others = ownedBy(
+    donor,
+    and(eq(outsideDonations.fiscalYear, fiscalYear), ne(outsideDonations.id, id)),
+  );
   if ((await tx.$count(outsideDonations, others)) >= MAX_OUTSIDE_DONATIONS_PER_YEAR) throw tooMany();
 
   const fields = {
@@ -106,8 +116,17 @@ export const outsideDonationRoutes: Route[] = [
   handle(deleteOutsideDonation, ({ services, donor, params: { id } }) =>
     services.transaction(async (tx) => {
       await lockDonor(tx, donor.id);
-      found((await tx.delete(outsideDonations).where(ownedBy(donor, eq(outsideDonations.id, id))).returning())[0]);
-      await tx.delete(deductionTicks).where(and(eq(deductionTicks.userId, donor.id), eq(deductionTicks.donationId, id)));
+      found(
+        (
+          await tx
+            .delete(outsideDonations)
+            .where(ownedBy(donor, eq(outsideDonations.id, id)))
+            .returning()
+        )[0],
+      );
+      await tx
+        .delete(deductionTicks)
+        .where(and(eq(deductionTicks.userId, donor.id), eq(deductionTicks.donationId, id)));
       return {};
     }),
   ),

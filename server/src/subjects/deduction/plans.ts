@@ -26,11 +26,19 @@ export async function findPlan(db: Db, userId: string, year: number): Promise<Pl
 }
 
 /** Fields left undefined keep their value. */
-export async function savePlan(db: Db, userId: string, fiscalYear: number, change: Partial<PlanRow>): Promise<void> {
+export async function savePlan(
+  db: Db,
+  userId: string,
+  fiscalYear: number,
+  change: Partial<PlanRow>,
+): Promise<void> {
   await db
     .insert(deductionPlans)
     .values({ ...change, userId, fiscalYear })
-    .onConflictDoUpdate({ target: [deductionPlans.userId, deductionPlans.fiscalYear], set: { ...change, fiscalYear } });
+    .onConflictDoUpdate({
+      target: [deductionPlans.userId, deductionPlans.fiscalYear],
+      set: { ...change, fiscalYear },
+    });
 }
 
 export const inputsOf = (plan: PlanRow | undefined, key: DonorKey): SimulationInputs | null =>
@@ -50,7 +58,10 @@ export async function readPlan(db: Db, donor: KeyedDonor, fiscalYear: number): P
   };
 }
 
-const sealGiven = <Value>(key: DonorKey, value: Value | null | undefined): Sealed<Value> | null | undefined =>
+const sealGiven = <Value>(
+  key: DonorKey,
+  value: Value | null | undefined,
+): Sealed<Value> | null | undefined =>
   value === undefined ? undefined : value === null ? null : key.seal(value);
 
 export const planRoutes: Route[] = [

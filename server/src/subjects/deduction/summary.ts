@@ -36,18 +36,46 @@ const words = {
 };
 
 const style = html`<style>
-  @page { size: A4; margin: 16mm; }
-  body { font: 10pt/1.6 'Noto Sans JP', 'Hiragino Sans', sans-serif; }
-  h1 { font-size: 16pt; }
-  table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 4pt 6pt; border-bottom: 0.5pt solid; text-align: left; overflow-wrap: anywhere; }
-  tr { break-inside: avoid; }
-  tr > :first-child, tr > :last-child { white-space: nowrap; }
-  tr > :last-child { text-align: right; }
+  @page {
+    size: A4;
+    margin: 16mm;
+  }
+  body {
+    font:
+      10pt/1.6 'Noto Sans JP',
+      'Hiragino Sans',
+      sans-serif;
+  }
+  h1 {
+    font-size: 16pt;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  th,
+  td {
+    padding: 4pt 6pt;
+    border-bottom: 0.5pt solid;
+    text-align: left;
+    overflow-wrap: anywhere;
+  }
+  tr {
+    break-inside: avoid;
+  }
+  tr > :first-child,
+  tr > :last-child {
+    white-space: nowrap;
+  }
+  tr > :last-child {
+    text-align: right;
+  }
 </style>`;
 
 const donorLines = ({ name, address }: DonorIdentity): Html =>
-  html`<p>${name}<br />〒${address.postalCode} ${address.prefecture}${address.city}${address.line1} ${address.line2}</p>`;
+  html`<p>
+    ${name}<br />〒${address.postalCode} ${address.prefecture}${address.city}${address.line1} ${address.line2}
+  </p>`;
 
 const rowOf = (claim: Claim, language: Language): Html =>
   html`<tr>
@@ -76,7 +104,11 @@ export const summaryRoute = handle(getDonationSummary, async ({ services, donor,
         <h1>${said.title(year)}</h1>
         ${identity && donorLines(identity)}
         <table>
-          <thead><tr>${said.columns.map((column) => html`<th scope="col">${column}</th>`)}</tr></thead>
+          <thead>
+            <tr>
+              ${said.columns.map((column) => html`<th scope="col">${column}</th>`)}
+            </tr>
+          </thead>
           <tbody>
             ${claims.map((claim) => rowOf(claim, language))}
             <tr>

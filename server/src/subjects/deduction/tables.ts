@@ -1,6 +1,17 @@
 import type { SimulationInputs } from '@hometown-tax/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, jsonb, pgTable, primaryKey, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instantColumn, primaryId, sealed, yenColumn } from '../../platform/database/columns';
 import { donorId } from '../accounts/tables';
 import { municipalities } from '../catalogue/tables';
@@ -23,7 +34,9 @@ export const deductionPlans = pgTable(
   },
   (plan) => [
     uniqueIndex('deduction_plans_user_year').on(plan.userId, plan.fiscalYear),
-    index('deduction_plans_balance_reminder').on(plan.balanceReminderAt).where(sql`balance_reminder_at is not null`),
+    index('deduction_plans_balance_reminder')
+      .on(plan.balanceReminderAt)
+      .where(sql`balance_reminder_at is not null`),
   ],
 );
 export type PlanRow = typeof deductionPlans.$inferSelect;

@@ -16,7 +16,8 @@ import { tasksPerDonation, type Ticks } from './standing';
 /** Above this, the year-end adjustment is not available and a return is compulsory. */
 const MUST_FILE_ABOVE = 20_000_000;
 
-export type TaskTarget = { kind: 'return_filed'; year: number } | { kind: DeductionTaskKind; donationId: string };
+export type TaskTarget =
+  { kind: 'return_filed'; year: number } | { kind: DeductionTaskKind; donationId: string };
 
 /** Tasks have no rows, so an id names what the task is about: `<donation id or year>:<kind>`. */
 export function taskOf(target: TaskTarget, doneAt: string | undefined): DeductionTask {
@@ -35,7 +36,9 @@ export function targetOf(taskId: string): TaskTarget | undefined {
   const year = donationYear.safeParse(subject).data;
   if (named === 'return_filed' && year) return { kind: named, year };
   const donationId = id.safeParse(subject).data;
-  const kind = Object.values(tasksPerDonation).flat().find((known) => known === named);
+  const kind = Object.values(tasksPerDonation)
+    .flat()
+    .find((known) => known === named);
   return kind && donationId ? { kind, donationId } : undefined;
 }
 

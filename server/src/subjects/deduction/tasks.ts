@@ -39,7 +39,12 @@ export async function openTaskCount(db: Db, userId: string, now: Date): Promise<
   return (await openTasksByYear(db, userId, now)).reduce((sum, { open }) => sum + open, 0);
 }
 
-export async function readChecklist(db: Db, donor: KeyedDonor, fiscalYear: number, now: Date): Promise<DeductionChecklist> {
+export async function readChecklist(
+  db: Db,
+  donor: KeyedDonor,
+  fiscalYear: number,
+  now: Date,
+): Promise<DeductionChecklist> {
   const plan = await findPlan(db, donor.id, fiscalYear);
   const donations = await readClaims(db, donor, fiscalYear);
   const choices = { limit: null, filesReturn: !!plan?.filesReturn, returnFiled: !!plan?.returnFiledAt };
@@ -71,7 +76,13 @@ const writeTick = rawStatement<{ ticks: Ticks }>(sql`
   on conflict (user_id, donation_id) do update set ticks = (excluded.ticks || saved.ticks) - ${sql.placeholder('cleared')}::text
   returning ticks`);
 
-async function setTask(tx: Tx, userId: string, target: TaskTarget, done: boolean, now: Date): Promise<DeductionTask> {
+async function setTask(
+  tx: Tx,
+  userId: string,
+  target: TaskTarget,
+  done: boolean,
+  now: Date,
+): Promise<DeductionTask> {
   if ('year' in target) {
     const returnFiledAt = done ? ((await findPlan(tx, userId, target.year))?.returnFiledAt ?? now) : null;
     await savePlan(tx, userId, target.year, { returnFiledAt });

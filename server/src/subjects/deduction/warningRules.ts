@@ -18,7 +18,10 @@ export interface PaymentOutlook {
 
 const asIfPaid = (payment: Payment): Counted => ({ ...payment, elsewhere: false, ticks: {} });
 
-export function warningsFor({ paid, inProgress, payment, choices }: PaymentOutlook, now: Date): PaymentWarning[] {
+export function warningsFor(
+  { paid, inProgress, payment, choices }: PaymentOutlook,
+  now: Date,
+): PaymentWarning[] {
   const fiscalYear = japanYear(now);
   const yearIn = (offsetMs: number): number => japanYear(new Date(now.getTime() + offsetMs));
   const after = standingOf([...paid, ...[...inProgress, payment].map(asIfPaid)], choices);
@@ -26,7 +29,13 @@ export function warningsFor({ paid, inProgress, payment, choices }: PaymentOutlo
 
   if (after.limit !== null && after.balance !== null && after.balance < 0) {
     const pending = sumOf(inProgress, ({ amount }) => amount);
-    warnings.push({ kind: 'over_limit', fiscalYear, limit: after.limit, excess: -after.balance, inProgress: pending });
+    warnings.push({
+      kind: 'over_limit',
+      fiscalYear,
+      limit: after.limit,
+      excess: -after.balance,
+      inProgress: pending,
+    });
   }
   // Compared with what is paid, because an unsettled sixth may never have been shown its own warning.
   const isNewMunicipality = !paid.some(({ municipalityId }) => municipalityId === payment.municipalityId);
@@ -44,5 +53,7 @@ const excessOf = (warning: PaymentWarning): number => (warning.kind === 'over_li
 export const isConfirmed = (warning: PaymentWarning, acknowledged: readonly PaymentWarning[]): boolean =>
   acknowledged.some(
     (seen) =>
-      seen.kind === warning.kind && seen.fiscalYear === warning.fiscalYear && excessOf(seen) >= excessOf(warning),
+      seen.kind === warning.kind &&
+      seen.fiscalYear === warning.fiscalYear &&
+      excessOf(seen) >= excessOf(warning),
   );

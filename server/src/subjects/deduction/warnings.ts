@@ -1,4 +1,9 @@
-import { CONFIRMATION_NEEDED, japanYear, type PaymentWarning, previewPaymentWarnings } from '@hometown-tax/contract';
+import {
+  CONFIRMATION_NEEDED,
+  japanYear,
+  type PaymentWarning,
+  previewPaymentWarnings,
+} from '@hometown-tax/contract';
 import { sql } from 'drizzle-orm';
 import { type Db, rawStatement } from '../../platform/database';
 import { handle } from '../../platform/http';
@@ -51,7 +56,11 @@ async function paymentWarnings(
 export async function requireConfirmedWarnings(
   services: Services,
   tx: Db,
-  attempt: { donor: KeyedDonor; donation: Required<Intended>; acknowledged: readonly PaymentWarning[] | undefined },
+  attempt: {
+    donor: KeyedDonor;
+    donation: Required<Intended>;
+    acknowledged: readonly PaymentWarning[] | undefined;
+  },
 ): Promise<void> {
   const { donor, donation, acknowledged } = attempt;
   if (!acknowledged) return;

@@ -1,4 +1,11 @@
-import { type Dashboard, getDashboard, japanDay, japanYear, paidStates, unpaidStates } from '@hometown-tax/contract';
+import {
+  type Dashboard,
+  getDashboard,
+  japanDay,
+  japanYear,
+  paidStates,
+  unpaidStates,
+} from '@hometown-tax/contract';
 import { sql } from 'drizzle-orm';
 import { type Db, onlyRow, rawStatement } from '../../platform/database';
 import { handle } from '../../platform/http';
@@ -16,7 +23,12 @@ const countTodos = rawStatement<Omit<Dashboard['todos'], 'deduction'>>(sql`
   from donations where user_id = ${userIdValue}`);
 
 /** From January to March, last year's open tasks stay beside the new year's. */
-async function leftFromLastYear(db: Db, userId: string, year: number, now: Date): Promise<Dashboard['lastYear']> {
+async function leftFromLastYear(
+  db: Db,
+  userId: string,
+  year: number,
+  now: Date,
+): Promise<Dashboard['lastYear']> {
   if (year !== japanYear(now) || japanDay(now) > `${year}-03-31`) return null;
   const { openTasks, route } = standingIn(await readLedger(db, userId, year - 1));
   const deadline = deadlineOf(year - 1, route);
