@@ -10,15 +10,17 @@ import {
 } from '@hometown-tax/contract';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { readTable } from '../../platform/csv';
+import { readTable, type TableRow } from '../../platform/csv';
 import type { Services } from '../../platform/services';
 import { donations } from '../../subjects/donations/tables';
-import { importFormats } from './importFormats';
+import { readReference } from '../../subjects/shipments/rules/reference';
+import { importFormats, type ImportColumn } from './importFormats';
 import { readRow, rowFaults, type ImportRow, type RowError } from './importRows';
 import { previewEvents, problemIn, recordEvents } from './recordEvents';
 
 /** Small enough that a donor whose lock a batch holds hardly notices. */
-const BATCH_ROWS = 500;
+const BATCH_ROWS = 400;
+const ROWS_PER_TURN = 5000;
 const PREVIEW_ROWS = 20;
 
 export interface ImportOptions {
@@ -35,28 +37,21 @@ interface Tally {
   firstApplied: ImportRow[];
 }
 
+type Batch = TableRow<ImportColumn>[];
+
 /** Each donation's rows stay in one batch, so that only the newest of its events is pushed. */
-async function readBatches(
-  file: Buffer,
-  { carrier, language }: ImportOptions,
-  errors: RowError[],
-): Promise<ImportRow[][]> {
-  const { format, rows } = await readTable(file, importFormats, MAX_SHIPMENT_IMPORT_ROWS);
-  const batches: ImportRow[][] = [];
-  const batchOf = new Map<string, ImportRow[]>();
-  let filling: ImportRow[] = [];
-  for (const [index, cells] of rows.entries()) {
-    if (index % BATCH_ROWS === 0) await nextTurn();
-    const read = readRow(cells, format, carrier, language);
-    if ('message' in read) {
-      errors.push(read);
-      continue;
-    }
+async function inBatches(rows: Batch): Promise<Batch[]> {
+  const batches: Batch[] = [];
+  const batchOf = new Map<string, Batch>();
+  let filling: Batch = [];
+  for (const [index, row] of rows.entries()) {
+    if (index % ROWS_PER_TURN === 0) await nextTurn();
     if (filling.length >= BATCH_ROWS) filling = [];
-    const batch = batchOf.get(read.receiptNo) ?? filling;
+    const { receiptNo } = readReference(row.cells.reference ?? '');
+    const batch = (receiptNo && batchOf.get(receiptNo)) || filling;
     if (batch.length === 0) batches.push(batch);
-    batch.push(read);
-    batchOf.set(read.receiptNo, batch);
+    batch.push(row);
+    batchOf.set(receiptNo, batch);
   }
   return batches;
 }
@@ -112,10 +107,18 @@ export async function importShipmentFile(
   options: ImportOptions,
 ): Promise<ImportReport> {
   const tally: Tally = { applied: 0, skipped: 0, errors: [], firstApplied: [] };
-  const batches = await readBatches(file, options, tally.errors);
-  const total = batches.reduce((sum, batch) => sum + batch.length, tally.errors.length);
-  for (const batch of batches) {
-    await importBatch(services, batch, options, tally);
+  const { format, rows } = await readTable(file, importFormats, MAX_SHIPMENT_IMPORT_ROWS);
+  const total = rows.length;
+  // Rows are read a batch at a time and let go once done, which keeps a large file's memory low.
+  for (const batch of await inBatches(rows.splice(0))) {
+    const readings = batch.splice(0).map((row) => readRow(row, format, options.carrier, options.language));
+    for (const reading of readings) if ('message' in reading) tally.errors.push(reading);
+    await importBatch(
+      services,
+      readings.filter((reading) => 'report' in reading),
+      options,
+      tally,
+    );
     await options.onProgress?.(tally.applied + tally.skipped + tally.errors.length, total);
     // The embedded database answers without yielding, which would starve other requests.
     await nextTurn();
