@@ -12,20 +12,21 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
  * @param {string[]} args
  * @returns {boolean}
  */
-export function succeeds(program, args) {
+function succeeds(program, args) {
   const { status, error } = spawnSync(program, args, { cwd: root, stdio: 'inherit' });
   if (error) console.error(`Could not run ${program}: ${error.message}`);
   return status === 0;
 }
 
 /**
- * Runs the npm that started this script.
+ * Runs npm on this project.
  * @param {string[]} args
  * @returns {boolean}
  */
 export function npmSucceeds(args) {
-  const npm = process.env.npm_execpath;
-  return npm ? succeeds(process.execPath, [npm, ...args]) : succeeds('npm', args);
+  // A global install from git, or `npm pack --dry-run`, hands its own flags down; these undo them.
+  const here = ['--global=false', '--install-links=false', '--dry-run=false', '--prefix', root];
+  return succeeds('npm', [...here, ...args]);
 }
 
 /**
@@ -48,9 +49,7 @@ function isInstalled() {
 /** @returns {boolean} */
 function install() {
   console.log('Installing dependencies…');
-  // A global install from git, or `npm pack --dry-run`, hands its own flags down; these undo them.
-  const here = ['--global=false', '--install-links=false', '--dry-run=false', '--prefix', root];
-  return npmSucceeds(['ci', '--include=dev', '--ignore-scripts', '--loglevel=error', ...here]);
+  return npmSucceeds(['ci', '--include=dev', '--ignore-scripts', '--loglevel=error']);
 }
 
 /**
