@@ -1,7 +1,11 @@
+import { picturePath } from '@hometown-tax/contract';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, ScrollView, View } from 'react-native';
 import { GiftPicture } from './GiftPicture';
+
+const atListSize = (path?: string): string | undefined =>
+  path?.replace(picturePath('', 'detail'), picturePath('', 'list'));
 
 /** Pictures to swipe through, with a dot for each that also goes to it. */
 export function GiftGallery({ images }: { images: string[] }): ReactElement {
@@ -9,7 +13,7 @@ export function GiftGallery({ images }: { images: string[] }): ReactElement {
   const strip = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [shown, setShown] = useState(0);
-  if (images.length < 2) return <GiftPicture whole path={images[0]} />;
+  if (images.length < 2) return <GiftPicture whole path={images[0]} preview={atListSize(images[0])} />;
 
   return (
     <View
@@ -26,7 +30,10 @@ export function GiftGallery({ images }: { images: string[] }): ReactElement {
         onScroll={({ nativeEvent }) => setShown(Math.round(nativeEvent.contentOffset.x / width))}
         className="aspect-square rounded-tile"
       >
-        {width > 0 && images.map((path, index) => <GiftPicture key={index} whole path={path} size={width} />)}
+        {width > 0 &&
+          images.map((path, index) => (
+            <GiftPicture key={index} whole path={path} preview={atListSize(path)} size={width} />
+          ))}
       </ScrollView>
       <View className="flex-row justify-center">
         {images.map((_, index) => (

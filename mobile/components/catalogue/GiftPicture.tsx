@@ -11,12 +11,14 @@ interface GiftPictureProps {
   size?: number;
   /** Shows all of a picture that is not square, instead of filling the frame. */
   whole?: boolean;
+  /** A smaller copy, shown while the picture loads. */
+  preview?: string;
   /** Labels laid over the picture. */
   children?: ReactNode;
 }
 
 /** The title beside a picture says what it shows, so the picture itself is not read out. */
-export function GiftPicture({ path, size, whole, children }: GiftPictureProps): ReactElement {
+export function GiftPicture({ path, size, whole, preview, children }: GiftPictureProps): ReactElement {
   return (
     <View
       className="aspect-square items-center justify-center overflow-hidden rounded-tile"
@@ -25,6 +27,8 @@ export function GiftPicture({ path, size, whole, children }: GiftPictureProps): 
       {path ? (
         <Image
           source={apiUrl(path)}
+          placeholder={preview && { uri: apiUrl(preview) }}
+          placeholderContentFit="cover"
           recyclingKey={path}
           accessibilityLabel=""
           contentFit={whole ? 'contain' : 'cover'}

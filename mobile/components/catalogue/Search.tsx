@@ -2,12 +2,12 @@ import { MAX_KEYWORD_LENGTH, type GiftSort } from '@hometown-tax/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, EmptyState, Screen } from '@/components/common';
-import { queryOf, useGiftSearch, type SearchFilters } from '@/store/catalogue/search';
+import { Screen } from '@/components/common';
+import { queryOf, type SearchFilters } from '@/store/catalogue/search';
 import { useBalance } from '@/store/deduction/useBalance';
 import { FilterBar } from './FilterBar';
-import { GiftGrid } from './GiftGrid';
 import { KeywordInput } from './KeywordInput';
+import { SearchResults } from './SearchResults';
 import { Shortcuts } from './Shortcuts';
 
 export function Search(): ReactElement {
@@ -17,8 +17,7 @@ export function Search(): ReactElement {
   const [sort, setSort] = useState<GiftSort>('ranking');
   const [freshStarts, setFreshStarts] = useState(0);
   const balance = useBalance();
-  const query = queryOf({ keyword, sort, ...filters }, balance);
-  const { pages, showsSavedRanking } = useGiftSearch(query);
+  const criteria = { keyword, sort, ...filters };
   const filtered = Object.values(filters).some((value) => value !== undefined && value !== false);
 
   // The keyword is what the donor came for, so it goes only when there is no filter left to clear.
@@ -45,10 +44,11 @@ export function Search(): ReactElement {
         </View>
       }
     >
-      <GiftGrid
-        pages={pages}
-        query={{ keyword, sort, filters }}
-        header={
+      <SearchResults
+        query={queryOf(criteria, balance)}
+        criteria={criteria}
+        onClear={filtered || keyword ? clear : undefined}
+        controls={
           <>
             {keyword === '' && <Shortcuts />}
             <FilterBar
@@ -58,16 +58,7 @@ export function Search(): ReactElement {
               onSort={setSort}
               balance={balance}
             />
-            {showsSavedRanking && <Banner icon="cloud-offline-outline" message={t('search.savedRanking')} />}
           </>
-        }
-        empty={
-          <EmptyState
-            drawing="search"
-            message={t('search.empty')}
-            detail={t(query ? 'search.emptyHint' : 'search.noBalance')}
-            action={filtered || keyword ? { label: t('filters.clear'), onPress: clear } : undefined}
-          />
         }
       />
     </Screen>

@@ -29,6 +29,7 @@ const catalogue = {
   peach: ['白桃 3kg', 'fruit', YAMAGATA],
   pear: ['ラ・フランス', 'fruit', YAMAGATA],
   persimmon: ['富有柿', 'fruit', OSAKA],
+  squid: ['いか塩辛 1000g', 'other', OSAKA],
   tie: ['西陣織 ネクタイ', 'other', KYOTO],
   tokyoGlass: ['東京都産 切子 Champagne glass', 'other', TOKYO],
 };
@@ -61,6 +62,7 @@ test.each([
   ['紋別　ホタテ|ほたて 1kg|monbetsu scallop|もんべつし ほたて', 'scallopKatakana'],
   ['北海道産ほたて貝柱|ホタテの貝柱|柱', 'scallopKanji scallopKatakana'],
   ['うに|雲丹|sea urchins', 'urchin'],
+  ['いか|烏賊|1,000g|000', 'squid'],
   ['かき', 'oyster persimmon'],
   ['柿', 'persimmon'],
   ['もも', 'peach thigh'],

@@ -68,7 +68,7 @@ export const gifts = pgTable(
 export type GiftRow = typeof gifts.$inferSelect;
 
 /** What a search tests and sorts by. Every sort value is a double, so one kind of cursor serves them all. */
-const searchColumns = () => ({
+const searchColumns = {
   giftId: uuid('gift_id')
     .notNull()
     .references(() => gifts.id),
@@ -77,13 +77,13 @@ const searchColumns = () => ({
   words: text('words').notNull(),
   amount: doublePrecision('amount').notNull(),
   rankScore: doublePrecision('rank_score').notNull(),
-});
+};
 
 /** One row per gift, apart from `gifts` so that a change of stock touches none of these indexes. */
 export const giftSearch = pgTable(
   'gift_search',
   {
-    ...searchColumns(),
+    ...searchColumns,
     ratingScore: doublePrecision('rating_score').notNull(),
     reviewScore: doublePrecision('review_score').notNull(),
     lookupKeys: integer('lookup_keys').array().notNull(),
@@ -116,7 +116,7 @@ export const giftSearch = pgTable(
 export const giftSales = pgTable(
   'gift_sales',
   {
-    ...searchColumns(),
+    ...searchColumns,
     /** The Monday, in Japan. */
     week: date('week').notNull(),
     sales: integer('sales').notNull(),

@@ -5,7 +5,7 @@ import type { Category } from '@hometown-tax/contract';
  * that it is a kind of. Hiragana, katakana and half-width need only one of them listed.
  *
  * A spelling that ends in `?` also turns up inside unrelated words (たい in ネクタイ), so it counts
- * only in the food's own category. A spelling listed under two foods finds both.
+ * only in the food's own category, or where it plainly starts a word. A spelling listed under two foods finds both.
  */
 export type Food = readonly [english: string, spellings: string, kindOf?: string];
 
@@ -191,7 +191,7 @@ export const categoryWords: Record<Category, string> = {
 
 /** Words that hold a food's spelling and are not that food. */
 export const lookalikes = [
-  '牛乳 牛久 牛蒡 牛革 牛深 牛窓 牛刀 水牛 河豚 山梨 高梨 鯖江 栗山 栗原 栗東 柿田 桃浦 胡桃 桜桃 酒田 酒々井',
+  '牛乳 牛久 牛蒡 牛革 牛深 牛窓 牛刀 水牛 河豚 山梨 高梨 鯖江 タイ産 鶏卵 茶碗 栗山 栗原 栗東 柿田 桃浦 胡桃 桜桃 酒田 酒々井',
   '甘酒 酒粕 酒蒸し 海老名 蝦夷 鯛焼 魚卵 すもも 種なし 皮なし 渋なし ほのかに しずかに ゆたかに はるかに',
   'かにかま メカニ たいこ タイプ あじわ すいか プリント プリンタ プリンス フライパン パンツ ジャパン アイスコーヒー',
   'メロンパン バターナッツ シーチキン グラム ように',

@@ -35,15 +35,23 @@ function latinWordsOf(title: string): string[] {
   return words.flatMap((word, index) => [...singulars(word), word + (words[index + 1] ?? '')]);
 }
 
+/** いか塩辛 is squid in any category. もも肉 is no peach, since もも has another sense. */
+const standsAlone = ({ word, start, end }: Occurrence, title: string): boolean =>
+  foodSenses.get(word)?.length === 1 &&
+  (title[start - 1] ?? ' ') === ' ' &&
+  !/[ぁ-んー]/.test(title.charAt(end));
+
 function foodTagsOf(title: string, category: Category): number[] {
   const misleading = findLookalikes(title);
   const spelled = findFoods(title)
     .filter((food) => !misleading.some((word) => isInside(food, word)))
-    .map(({ word }) => word);
-  return [...spelled, ...latinWordsOf(title)]
-    .flatMap((spelling) => foodSenses.get(spelling) ?? [])
-    .filter(({ onlyIn = category }) => onlyIn === category)
-    .flatMap(({ id }) => foodTags.get(id) ?? []);
+    .flatMap((food) =>
+      (foodSenses.get(food.word) ?? []).filter(
+        ({ onlyIn = category }) => onlyIn === category || standsAlone(food, title),
+      ),
+    );
+  const inEnglish = latinWordsOf(title).flatMap((word) => foodSenses.get(word) ?? []);
+  return [...spelled, ...inEnglish].flatMap(({ id }) => foodTags.get(id) ?? []);
 }
 
 /** さくら is a city and a flower, so a title that spells a reading gets that reading's tag too. */

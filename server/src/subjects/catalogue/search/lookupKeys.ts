@@ -3,7 +3,7 @@ import { hashOf } from './hash';
 import type { Demand } from './keywords';
 
 /**
- * The inverted index is split by amount: a key is a tag or a one- or two-character gram, with the
+ * The inverted index is split by amount: a key is a tag or a short run of characters, with the
  * gift's amount band in its low bits. An amount filter then skips whole bands, and a search by amount
  * reads only the first bands that hold a match, however common the word is among dearer gifts.
  */
@@ -19,6 +19,12 @@ const bandOf = (amount: number): number => bandFloors.findLastIndex((floor) => f
 const withoutBand = (hash: number): number => (hash >> BAND_BITS) << BAND_BITS;
 const gramKey = (gram: string): number => Math.imul(hashOf(gram), 0x9e3779b1);
 
+/** Pairs of digits and Latin letters are too common to narrow anything: 1000g has only the pairs of 100g. */
+function longestGram(word: string, start: number): string {
+  const three = word.slice(start, start + 3);
+  return /^\p{ASCII}+$/u.test(three) ? three : three.slice(0, 2);
+}
+
 export function bandsBetween(minAmount: number, maxAmount: number): number[] {
   return bandFloors.map((_, band) => band).slice(bandOf(minAmount), bandOf(maxAmount) + 1);
 }
@@ -27,7 +33,11 @@ export function keysOfGift({ words, tags }: GiftTerms, amount: number): number[]
   const hashes = [...tags];
   for (const word of words.split(' ')) {
     for (let index = 0; index < word.length; index += 1) {
-      hashes.push(gramKey(word.charAt(index)), gramKey(word.slice(index, index + 2)));
+      hashes.push(
+        gramKey(word.charAt(index)),
+        gramKey(word.slice(index, index + 2)),
+        gramKey(longestGram(word, index)),
+      );
     }
   }
   const band = bandOf(amount);
@@ -36,7 +46,7 @@ export function keysOfGift({ words, tags }: GiftTerms, amount: number): number[]
 
 function gramsOf(text: string): number[] {
   const starts = Array.from({ length: Math.max(1, text.length - 1) }, (_, index) => index);
-  return starts.map((start) => gramKey(text.slice(start, start + 2)));
+  return starts.map((start) => gramKey(longestGram(text, start)));
 }
 
 /** Keys without their band. Each demand gives its first and last, and its others while there is room. */
