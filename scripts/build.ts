@@ -14,10 +14,13 @@ interface Part {
 
 async function bundleServer(): Promise<boolean> {
   const { build } = await import('esbuild');
+  rmSync(join(root, 'dist'), { recursive: true, force: true });
   return build({
     absWorkingDir: root,
-    entryPoints: ['server/src/main.ts'],
-    outfile: 'dist/server.js',
+    entryPoints: { server: 'server/src/main.ts' },
+    outdir: 'dist',
+    // What the source imports on demand, such as the embedded database, stays out of memory until then.
+    splitting: true,
     bundle: true,
     platform: 'node',
     format: 'esm',

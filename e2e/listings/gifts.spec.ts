@@ -71,15 +71,13 @@ test('the template, filled in, is previewed and then imported', async ({ openCon
   const template = await readFile(await (await downloading).path(), 'utf8');
   const rows =
     'K-1,012190,毬藻の置物,その他,,8000,5,2週間以内\r\nK-2,012190,毬藻の鉢,その他,,たくさん,5,2週間以内';
-  await page
-    .getByLabel('CSVファイルを選択')
-    .setInputFiles({
-      name: '1月.csv',
-      mimeType: 'application/vnd.ms-excel',
-      buffer: Buffer.from(template + rows),
-    });
+  await page.getByLabel('CSVファイルを選択').setInputFiles({
+    name: '1月.csv',
+    mimeType: 'application/vnd.ms-excel',
+    buffer: Buffer.from(template + rows),
+  });
 
-  await expect(page.getByRole('table', { name: '取り込めない行' })).toContainText('3寄附金額: 「たくさん」');
+  await expect(page.getByRole('table', { name: '取り込めない行' })).toContainText('3寄付金額: 「たくさん」');
   await expect(page.getByRole('row', { name: '毬藻の置物' })).toContainText('新規');
   await expectAccessible(page);
   const found = async () => (await guest.call(listGifts, { query: { q: '毬藻' } })).items;

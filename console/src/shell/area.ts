@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react';
 import type { ComponentType } from 'react';
 
 export const menuGroups = {
-  desk: { ja: '寄附・配送', en: 'Daily work' },
+  desk: { ja: '寄付・配送', en: 'Daily work' },
   catalogue: { ja: '掲載', en: 'Catalogue' },
   outreach: { ja: '告知', en: 'Outreach' },
   service: { ja: '運用', en: 'Service' },

@@ -7,7 +7,7 @@ export const giftColumnNames = {
   title: { ja: '返礼品名', en: 'Title' },
   category: { ja: 'カテゴリ', en: 'Category' },
   description: { ja: '説明', en: 'Description' },
-  donationAmount: { ja: '寄附金額', en: 'Donation amount' },
+  donationAmount: { ja: '寄付金額', en: 'Donation amount' },
   stock: { ja: '在庫数', en: 'Stock' },
   shipWindow: { ja: '発送時期', en: 'Ship window' },
   contents: { ja: '内容量', en: 'Contents' },

@@ -77,7 +77,7 @@ test('a sheet saved by Japanese Excel reads as a clean file does', async () => {
   const sheet = [
     '返礼品一覧（1月）',
     '',
-    '商品コード\t団体コード\t商品名\tカテゴリー\t寄付金額\t在庫\t発送時期\t温度帯\tお届け回数\t公開',
+    '商品コード\t団体コード\t商品名\tカテゴリー\t寄附金額\t在庫\t発送時期\t温度帯\tお届け回数\t公開',
     `${sku}\t62014\t山形牛　すき焼き用\tお肉\t"￥１２，０００"\t1,200\t9月～10月\t冷凍\t３回\tTRUE`,
     '\t\t\t',
   ].join('\r\n');

@@ -9,7 +9,7 @@ export const titles = {
 export const useMunicipalityTexts = defineTexts('municipalities', {
   ...titles,
   lead: {
-    ja: '寄附の受付状況と、ワンストップ特例申請の送付先を管理します。',
+    ja: '寄付の受付状況と、ワンストップ特例申請の送付先を管理します。',
     en: 'Whether each takes donations, and where its one-stop applications go.',
   },
   municipality: { ja: '自治体', en: 'Municipality' },
@@ -29,13 +29,13 @@ export const useMunicipalityTexts = defineTexts('municipalities', {
   },
   address: { ja: 'ワンストップ特例申請書の送付先', en: 'Address for one-stop forms' },
   addressHint: {
-    ja: '郵便番号・住所・宛名。寄附者の手続き画面に表示されます。',
+    ja: '郵便番号・住所・宛名。寄付者の手続き画面に表示されます。',
     en: "Postal code, address and office. It is shown on donors' tasks.",
   },
   link: { ja: 'オンライン申請のURL', en: 'Link for applying online' },
-  suspend: { ja: '寄附の受付を停止する', en: 'Suspend donations' },
+  suspend: { ja: '寄付の受付を停止する', en: 'Suspend donations' },
   suspendHint: {
-    ja: '返礼品が検索に表示されなくなり、新しい寄附を受け付けません。支払い済みの寄附はそのまま配送されます。',
+    ja: '返礼品が検索に表示されなくなり、新しい寄付を受け付けません。支払い済みの寄付はそのまま配送されます。',
     en: 'Its gifts leave the search and take no new donations. Paid donations are still delivered.',
   },
   saved: { ja: '{{name}}の設定を保存しました。', en: '{{name}} was saved.' },
@@ -64,9 +64,9 @@ export const useGiftTexts = defineTexts('gifts', {
   about: { ja: '基本情報', en: 'About the gift' },
   contentsExample: { ja: '例：1kg（500g×2）', en: 'Such as 1 kg (500 g × 2)' },
   skuHint: { ja: 'CSVで更新するときの目印です。', en: 'A CSV import finds the gift by this.' },
-  offer: { ja: '寄附金額と在庫', en: 'Amount and stock' },
+  offer: { ja: '寄付金額と在庫', en: 'Amount and stock' },
   amountHint: {
-    ja: '円。申込済みの寄附の金額は変わりません。',
+    ja: '円。申込済みの寄付の金額は変わりません。',
     en: 'In yen. Donations already made keep theirs.',
   },
   stockHint: {
@@ -83,7 +83,7 @@ export const useGiftTexts = defineTexts('gifts', {
   supplierHint: { ja: '出荷依頼は事業者ごとに出力します。', en: 'Parcels are exported by supplier.' },
   windowKind: { ja: 'お届け予定の決め方', en: 'Expected delivery' },
   windowHint: {
-    ja: '寄附者に示す予定日と、遅れの判定に使います。',
+    ja: '寄付者に示す予定日と、遅れの判定に使います。',
     en: 'It sets the dates that donors see, and when a parcel is late.',
   },
   fromText: { ja: '発送時期の文から読み取る', en: 'Read from the ship window' },
@@ -130,7 +130,7 @@ export const useGiftTexts = defineTexts('gifts', {
     en: 'A column that the file lacks is left as it is.',
   },
   stockRule: {
-    ja: '空欄は無制限です。前回取り込んだ数と同じ場合は、その後の寄附で減った在庫を元に戻しません。',
+    ja: '空欄は無制限です。前回取り込んだ数と同じ場合は、その後の寄付で減った在庫を元に戻しません。',
     en: 'Blank is unlimited. The same number as in the last import does not bring back what has been taken since.',
   },
 });

@@ -1,8 +1,9 @@
 import { listFailingJobs, retryJob } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useAction, usePages } from '@/api';
-import { useFormats } from '@/i18n';
+import { useFormats, useLanguage } from '@/i18n';
 import { Badge, Button, Page, PagedTable, toast, useCommonTexts } from '@/parts';
+import { nameOfCode } from './codeNames';
 import { useTexts } from './texts';
 
 const REFRESH_MS = 10_000;
@@ -11,6 +12,7 @@ export function FailingJobsPage(): ReactElement {
   const t = useTexts();
   const common = useCommonTexts();
   const format = useFormats();
+  const language = useLanguage();
   const retry = useAction(retryJob);
   return (
     <Page title={t('jobs')} lead={t('jobsLead')}>
@@ -20,7 +22,7 @@ export function FailingJobsPage(): ReactElement {
         rowKey={({ id }) => id}
         empty={t('noJobs')}
         columns={[
-          { head: t('kind'), cell: ({ kind }) => kind },
+          { head: t('kind'), cell: ({ kind }) => nameOfCode(kind, language) },
           {
             head: t('errorCode'),
             cell: ({ errorCode }) => errorCode && <Badge tone="bad">{errorCode}</Badge>,

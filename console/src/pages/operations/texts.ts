@@ -40,7 +40,7 @@ export const useTexts = defineTexts('operations', {
   passwordChanged: { ja: 'パスワードを変更しました。', en: 'Your password was changed.' },
 
   auditLead: {
-    ja: '担当者が寄附者の氏名や住所を閲覧・出力した記録です。',
+    ja: '担当者が寄付者の氏名や住所を閲覧・出力した記録です。',
     en: "Each time an operator read or exported donors' names and addresses.",
   },
   when: { ja: '日時', en: 'When' },

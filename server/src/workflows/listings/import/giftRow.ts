@@ -19,7 +19,7 @@ const otherHeadings: Partial<Record<GiftColumn, string[]>> = {
   title: ['商品名', 'お礼の品名'],
   category: ['カテゴリー'],
   description: ['説明文', '商品説明'],
-  donationAmount: ['寄付金額', '寄附額', '寄付額'],
+  donationAmount: ['寄附金額', '寄付額', '寄附額'],
   stock: ['在庫'],
   supplier: ['事業者名'],
 };
