@@ -75,6 +75,7 @@ describe('cells', () => {
     '2027-01-06T06:04:00.000Z',
     '2027年1月6日 15時04分',
     '202701061504',
+    '46393.6278',
     '2027/01/06 3:04:00 PM',
   ])('%s is a time', (cell) => {
     expect(timeCell.parse(cell)).toEqual({ at: new Date('2027-01-06T15:04:00+09:00'), hasTime: true });

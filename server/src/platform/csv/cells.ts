@@ -1,4 +1,4 @@
-import { addDays, startOfJapanDay, type Wording } from '@hometown-tax/contract';
+import { DAY_MS, MINUTE_MS, startOfJapanDay, type Wording } from '@hometown-tax/contract';
 import { z } from 'zod';
 
 const REIWA_YEAR_ZERO = 2018;
@@ -21,8 +21,13 @@ export interface CellTime {
 function readTime(cell: string): CellTime | undefined {
   const text = cell.normalize('NFKC').replace(/\s+/g, ' ').trim();
   // A date whose cell lost its format is a count of days.
-  if (/^[4-6]\d{4}$/.test(text))
-    return { at: startOfJapanDay(addDays(EXCEL_DAY_ZERO, Number(text))), hasTime: false };
+  if (/^[4-6]\d{4}(\.\d+)?$/.test(text)) {
+    const minutes = Math.round(Number(text) * (DAY_MS / MINUTE_MS));
+    return {
+      at: new Date(startOfJapanDay(EXCEL_DAY_ZERO).getTime() + minutes * MINUTE_MS),
+      hasTime: text.includes('.'),
+    };
+  }
   const parts = spellings.map((spelling) => spelling.exec(text)?.groups).find(Boolean);
   if (!parts) return undefined;
   const two = (digits: string | number = 0): string => String(digits).padStart(2, '0');

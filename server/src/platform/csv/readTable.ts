@@ -60,10 +60,9 @@ function positionsIn(cells: string[], format: TableFormat<string>): [string, num
 }
 
 function findLayout<Format extends TableFormat<string>>(
-  text: string,
+  top: string,
   formats: readonly Format[],
 ): Layout<Format> {
-  const top = text.slice(0, SLICE_LENGTH);
   const rows = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(top, { delimiter, preview: HEADER_SEARCH_ROWS }).data.map((cells, index) => ({
       delimiter,
@@ -101,12 +100,20 @@ function findLayout<Format extends TableFormat<string>>(
   });
 }
 
-/** Gives other requests a turn between slices of a large file. */
-async function* slicesOf(text: string): AsyncGenerator<string> {
-  for (let start = 0; start < text.length; start += SLICE_LENGTH) {
-    yield text.slice(start, start + SLICE_LENGTH);
+const withPlainNewlines = (text: string): string => text.replace(/\r\n?/g, '\n');
+
+/** Decodes a slice at a time, so that a large file is never in memory as text and other requests get a turn. */
+async function* slicesOf(file: Buffer, encoding: string): AsyncGenerator<string> {
+  const decoder = iconv.getDecoder(encoding);
+  let heldBack = '';
+  for (let start = 0; start < file.length; start += SLICE_LENGTH) {
+    const text = heldBack + decoder.write(file.subarray(start, start + SLICE_LENGTH));
+    // The other half of a CRLF may begin the next slice.
+    heldBack = text.endsWith('\r') ? '\r' : '';
+    yield withPlainNewlines(text.slice(0, text.length - heldBack.length));
     await nextTurn();
   }
+  yield withPlainNewlines(heldBack + (decoder.end() ?? ''));
 }
 
 const extraCells: Wording = {
@@ -127,13 +134,13 @@ export async function readTable<Format extends TableFormat<string>>(
       en: 'The file cannot be read as text. Save it as CSV, in UTF-8 or Shift_JIS.',
     });
   }
-  const text = iconv.decode(file, encoding || 'UTF8').replace(/\r\n?/g, '\n');
-  const { format, delimiter, firstDataRow, width, positions } = findLayout(text, formats);
+  const top = withPlainNewlines(iconv.decode(file.subarray(0, SLICE_LENGTH), encoding || 'UTF8'));
+  const { format, delimiter, firstDataRow, width, positions } = findLayout(top, formats);
 
   const rows: TableRow<string>[] = [];
   let row = 0;
   await new Promise<void>((resolve, reject) => {
-    const source = Readable.from(slicesOf(text));
+    const source = Readable.from(slicesOf(file, encoding || 'UTF8'));
     const refuse = (parser: Papa.Parser, wording: Wording): void => {
       reject(unreadable(wording));
       parser.abort();

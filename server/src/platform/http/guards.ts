@@ -49,12 +49,12 @@ export function guardTransit(app: FastifyInstance, settings: Settings): void {
   });
 }
 
-/** Caps the browsing in flight, so that payments never queue behind it for a database connection. */
+/** Caps the browsing in flight, so that payments never queue behind it for a database connection. Pictures need none. */
 export function shedBrowsing(app: FastifyInstance, settings: Settings): void {
   let inFlight = 0;
   const busy = unavailable({ retryAfterSeconds: 1 });
   app.addHook('onRoute', (route) => {
-    if (!route.config?.browsing || route.url === '/health') return;
+    if (!route.config?.browsing || /^\/(health|pictures)\b/.test(route.url)) return;
     const { handler } = route;
     route.handler = async function (request, reply) {
       if (inFlight >= settings.MAX_BROWSING_REQUESTS) throw busy;
