@@ -8,7 +8,7 @@ export interface ImportFormat extends TableFormat<ImportColumn> {
   labelsOf?: Carrier;
 }
 
-const statusHeadings = ['status', '配送状況', 'ステータス', '状況', '状態'];
+const statusHeadings = ['status', '配送状況', 'ステータス', '配送ステータス', '配達状況'];
 const labelHeadings = { status: statusHeadings, carrier: [], time: [] };
 
 const template: ImportFormat = {
@@ -28,7 +28,7 @@ const template: ImportFormat = {
       ...['carrierTrackingNo', 'trackingNo', 'tracking number', '追跡番号', '伝票番号', '送り状番号'],
       ...['お問い合わせ番号', 'お問い合せ送り状No', 'お問い合わせ送り状No'],
     ],
-    date: ['occurredAt', 'date', '日時', '日付', '出荷日', '発送日'],
+    date: ['occurredAt', 'date', '日時', '発生日時', '更新日時', '配達日時', '日付', '配達日', '出荷日', '発送日'],
     time: ['time', '時刻', '時間'],
   },
   required: ['reference', 'status'],

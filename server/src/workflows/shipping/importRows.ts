@@ -55,7 +55,9 @@ export function readRow(
   const meaning = statusNamed(word);
   if (!meaning) return refuse(word ? rowFaults.unknownStatus(word) : rowFaults.noStatus);
 
-  const carrier = cells.carrier ? carrierNamed(cells.carrier) : (format.labelsOf ?? fallbackCarrier ?? null);
+  // A status sheet may borrow a label program's headings, so there the operator's choice comes first.
+  const assumed = cells.status === undefined ? format.labelsOf : (fallbackCarrier ?? format.labelsOf);
+  const carrier = cells.carrier ? carrierNamed(cells.carrier) : (assumed ?? null);
   if (carrier === undefined) return refuse(rowFaults.unknownCarrier(cells.carrier ?? ''));
 
   const carrierTrackingNo = bareTrackingNo(cells.trackingNo ?? '');

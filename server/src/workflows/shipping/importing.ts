@@ -7,6 +7,7 @@ import {
   type Carrier,
   type ImportReport,
   type Language,
+  type Wording,
 } from '@hometown-tax/contract';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
@@ -89,6 +90,8 @@ async function importBatch(
   }
 }
 
+const undated: Wording = { ja: '取込時の日時', en: 'When imported' };
+
 function previewCells({ receiptNo, report }: ImportRow, language: Language): string[] {
   const { parcel, status, carrier, carrierTrackingNo, occurredAt, dayOnly } = report;
   return [
@@ -96,7 +99,7 @@ function previewCells({ receiptNo, report }: ImportRow, language: Language): str
     parcelStatusNames[status][language],
     carrier ? carrierNames[carrier][language] : '',
     carrierTrackingNo ?? '',
-    occurredAt ? `${japanDay(occurredAt)}${dayOnly ? '' : ` ${japanTimeOfDay(occurredAt)}`}` : '',
+    occurredAt ? `${japanDay(occurredAt)}${dayOnly ? '' : ` ${japanTimeOfDay(occurredAt)}`}` : undated[language],
   ];
 }
 

@@ -1,8 +1,11 @@
 import { bareDigits, carrierNames, type Carrier, type Wording } from '@hometown-tax/contract';
 import { factsOf } from './carriers';
 
-/** Without hyphens, spaces or the apostrophe that keeps a spreadsheet from reading it as a number. */
-export const bareTrackingNo = (typed: string): string => bareDigits(typed).replace(/^'/, '').toUpperCase();
+/** Without hyphens and spaces, or what a spreadsheet adds: an apostrophe, grouping marks, a zero fraction. */
+export const bareTrackingNo = (typed: string): string => bareDigits(typed)
+.replace(/^'|[.,]00?$/g, '')
+.replace(/^\d{1,3}([.,]\d{3})+$/, (grouped) => grouped.replace(/\D/g, ''))
+.toUpperCase();
 
 /** The last digit is the others, read as one number, modulo 7. */
 const hasRightCheckDigit = (digits: string): boolean =>
