@@ -6,7 +6,11 @@ import { giverOf, TRACKING_NO } from './helpers';
 
 test.use({ ownServer: { DEMO_CATALOGUE: 'off' } });
 
-test('an operator exports parcels, settles a request, imports results and retracts one', async ({ openConsole, donor, operator }) => {
+test('an operator exports parcels, settles a request, imports results and retracts one', async ({
+  openConsole,
+  donor,
+  operator,
+}) => {
   const give = await giverOf(donor, operator);
   const [kept, regretted] = [await give({ supplier: '北の水産' }), await give({ supplier: '北の水産' })];
   const stateOf = async ({ id }) => (await donor.call(getDonation, { params: { id } })).state;
@@ -30,10 +34,16 @@ test('an operator exports parcels, settles a request, imports results and retrac
   expect(await stateOf(regretted)).toBe('cancelled');
 
   await page.getByRole('link', { name: 'Import results' }).click();
-  const rows = ['お客様管理番号,伝票番号', `${kept.receiptNo},${TRACKING_NO}`, `${kept.receiptNo},4.90715E+11`];
+  const rows = [
+    'お客様管理番号,伝票番号',
+    `${kept.receiptNo},${TRACKING_NO}`,
+    `${kept.receiptNo},4.90715E+11`,
+  ];
   const buffer = iconv.encode(rows.join('\r\n'), 'cp932');
   await page.getByLabel('Choose a CSV file').setInputFiles({ name: 'b2.csv', mimeType: 'text/csv', buffer });
-  await expect(page.getByRole('table', { name: 'Rows that cannot be imported' })).toContainText('3Excel has turned');
+  await expect(page.getByRole('table', { name: 'Rows that cannot be imported' })).toContainText(
+    '3Excel has turned',
+  );
   await expectAccessible(page);
   expect(await stateOf(kept)).toBe('preparing');
   await page.getByRole('button', { name: 'Import 1 row' }).click();
@@ -44,7 +54,10 @@ test('an operator exports parcels, settles a request, imports results and retrac
   await page.getByRole('link', { name: kept.receiptNo }).click();
   await page.getByRole('button', { name: 'Show the address' }).click();
   await expect(page.getByText('試験 太郎')).toBeVisible();
-  await page.getByRole('row', { name: /Shipped/ }).getByRole('button', { name: 'Retract' }).click();
+  await page
+    .getByRole('row', { name: /Shipped/ })
+    .getByRole('button', { name: 'Retract' })
+    .click();
   await page.getByLabel('Reason').fill('Still at the supplier');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Retracted: Still at the supplier')).toBeVisible();
@@ -53,7 +66,9 @@ test('an operator exports parcels, settles a request, imports results and retrac
 });
 
 test('an operator updates many parcels at once', async ({ openConsole, donor, operator }) => {
-  await (await giverOf(donor, operator))({ parcelCount: 3 });
+  await (
+    await giverOf(donor, operator)
+  )({ parcelCount: 3 });
   const page = await openConsole({ path: 'shipments' });
   await page.getByRole('button', { name: 'Select this page' }).click();
   await page.getByRole('checkbox').last().uncheck();

@@ -10,7 +10,8 @@ export const TRACKING_NO = '1234-5678-9013';
 export async function giverOf(donor: Donor, operator: Operator) {
   await donor.call(setDonorIdentity, { body: { name: HOME_ADDRESS.recipientName, address: HOME_ADDRESS } });
   const { id: addressId } = await donor.call(createAddress, { body: HOME_ADDRESS });
-  return async (fields: Partial<GiftFields> = {}) => donateAndPay({ ...donor, addressId }, await listGift(operator, fields));
+  return async (fields: Partial<GiftFields> = {}) =>
+    donateAndPay({ ...donor, addressId }, await listGift(operator, fields));
 }
 
 export const report = (operator: Operator, { id }, status, more = {}) =>

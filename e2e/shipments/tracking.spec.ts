@@ -3,7 +3,12 @@ import { listGift } from '../catalogue/helpers';
 import { expect, expectAccessible, test } from '../support';
 import { giverOf, report, TRACKING_NO } from './helpers';
 
-test('the operator adds a shipped event: the device gets a push, and the timeline shows it', async ({ openApp, openConsole, donor, operator }) => {
+test('the operator adds a shipped event: the device gets a push, and the timeline shows it', async ({
+  openApp,
+  openConsole,
+  donor,
+  operator,
+}) => {
   const donation = await (await giverOf(donor, operator))();
   const app = await openApp({ donor, path: `donations/${donation.id}` });
   await expect(app.getByRole('listitem', { name: 'Shipped, to come' })).toBeVisible();
@@ -31,7 +36,11 @@ test('the operator adds a shipped event: the device gets a push, and the timelin
   await expectAccessible(app);
 });
 
-test('a donor finds a missed frozen gift in Deliveries, reports a problem, and then receives it', async ({ openApp, donor, operator }) => {
+test('a donor finds a missed frozen gift in Deliveries, reports a problem, and then receives it', async ({
+  openApp,
+  donor,
+  operator,
+}) => {
   const give = await giverOf(donor, operator);
   await give({ title: 'Rice' });
   const donation = await give({ title: 'Scallops', temperature: 'frozen' });
@@ -53,7 +62,10 @@ test('a donor finds a missed frozen gift in Deliveries, reports a problem, and t
   await app.getByRole('button', { name: 'Send report' }).click();
   await expect(app.getByText('We have your report')).toBeVisible();
   expect((await operator.call(listAttentionItems, { query: {} })).items).toContainEqual(
-    expect.objectContaining({ donationId: donation.id, report: { kind: 'not_arrived', text: 'No slip was left' } }),
+    expect.objectContaining({
+      donationId: donation.id,
+      report: { kind: 'not_arrived', text: 'No slip was left' },
+    }),
   );
 
   await app.getByRole('button', { name: 'Received' }).click();
@@ -77,22 +89,38 @@ test('a donor gives a time slot and days away for a recurring gift', async ({ op
 
   await expect(app.getByText('Time: 18:00–20:00')).toBeVisible();
   const { parcels } = await donor.call(getDonation, { params: { id } });
-  expect(parcels[2].preferences).toMatchObject({ timeSlot: '18-20', awayPeriods: [{ from: parcels[0].dueFrom }] });
+  expect(parcels[2].preferences).toMatchObject({
+    timeSlot: '18-20',
+    awayPeriods: [{ from: parcels[0].dueFrom }],
+  });
 });
 
-test('editing a saved address offers to send unshipped parcels there', async ({ openApp, donor, operator }) => {
+test('editing a saved address offers to send unshipped parcels there', async ({
+  openApp,
+  donor,
+  operator,
+}) => {
   const { id, addressId } = await (await giverOf(donor, operator))();
   const app = await openApp({ donor, path: `address/${addressId}` });
   await app.getByLabel(/Recipient/).fill('転居 花子');
   await app.getByRole('button', { name: 'Save' }).click();
   await app.getByRole('button', { name: 'Use the new address' }).click();
   await expect
-    .poll(async () => (await donor.call(getDonation, { params: { id } })).parcels[0].preferences.address.recipientName)
+    .poll(
+      async () =>
+        (await donor.call(getDonation, { params: { id } })).parcels[0].preferences.address.recipientName,
+    )
     .toBe('転居 花子');
 });
 
-test('before paying, a donor sees that another frozen gift is due then', async ({ openApp, donor, operator }) => {
-  await (await giverOf(donor, operator))({ title: 'Salmon roe', temperature: 'frozen' });
+test('before paying, a donor sees that another frozen gift is due then', async ({
+  openApp,
+  donor,
+  operator,
+}) => {
+  await (
+    await giverOf(donor, operator)
+  )({ title: 'Salmon roe', temperature: 'frozen' });
   const gift = await listGift(operator, { temperature: 'frozen' });
   const app = await openApp({ donor, path: `gifts/${gift.id}/donate` });
   await expect(app.getByText('Expected delivery')).toBeVisible();

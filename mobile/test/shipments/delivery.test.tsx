@@ -5,7 +5,14 @@ import { DeliveryOutlook } from '@/components/shipments/DeliveryOutlook';
 import { DeliverySection } from '@/components/shipments/DeliverySection';
 import { answer, callsTo, renderPart } from '../support';
 
-const address = { postalCode: '1000001', prefecture: '東京都', city: '千代田区', line1: '1-1', recipientName: '花子', phone: '0312345678' };
+const address = {
+  postalCode: '1000001',
+  prefecture: '東京都',
+  city: '千代田区',
+  line1: '1-1',
+  recipientName: '花子',
+  phone: '0312345678',
+};
 
 const parcelWith = (facts = {}) => ({
   id: 'parcel-1',
@@ -25,7 +32,8 @@ const parcelWith = (facts = {}) => ({
   ...facts,
 });
 
-const show = (...parcels) => renderPart(<DeliverySection donation={{ parcels, cancelRequest: null }} />, { signedIn: true });
+const show = (...parcels) =>
+  renderPart(<DeliverySection donation={{ parcels, cancelRequest: null }} />, { signedIn: true });
 
 test('steps are shown in Japan time', async () => {
   await show(parcelWith());
@@ -34,7 +42,14 @@ test('steps are shown in Japan time', async () => {
 
 test('of several parcels, the one waiting at the carrier is open, and leads to redelivery', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  const missed = { id: 'parcel-2', round: 2, rounds: 2, status: 'absent', holdUntil: '2027-06-17', redeliveryUrl: 'https://carrier.example/' };
+  const missed = {
+    id: 'parcel-2',
+    round: 2,
+    rounds: 2,
+    status: 'absent',
+    holdUntil: '2027-06-17',
+    redeliveryUrl: 'https://carrier.example/',
+  };
   await show(parcelWith({ rounds: 2 }), parcelWith(missed));
 
   expect(screen.getByRole('button', { expanded: true })).toHaveTextContent(/Parcel 2 of 2/);
@@ -60,7 +75,11 @@ test('"Received" is sent only once it is confirmed', async () => {
 
 test('the outlook gives whole months as months, and names other frozen gifts', async () => {
   const due = { dueFrom: '2027-11-01', dueTo: '2027-12-31' };
-  answer(getDeliveryOutlook, { temperature: 'frozen', parcels: [due], frozenDueThen: [{ ...due, dueFrom: '2027-12-20', giftTitle: 'いくら' }] });
+  answer(getDeliveryOutlook, {
+    temperature: 'frozen',
+    parcels: [due],
+    frozenDueThen: [{ ...due, dueFrom: '2027-12-20', giftTitle: 'いくら' }],
+  });
   await renderPart(<DeliveryOutlook giftId="gift-1" />, { signedIn: true, language: 'ja' });
   expect(await screen.findByText('2027年11月〜12月')).toBeTruthy();
   expect(screen.getByText('2027年12月20日〜12月31日')).toBeTruthy();

@@ -51,7 +51,13 @@ describe('due dates', () => {
 describe('tracking numbers', () => {
   const faultOf = (typed, carrier) => trackingNoFault(bareTrackingNo(typed), carrier)?.en;
 
-  test.each(['1234-5678-9013', '１２３４ー５６７８ー９０１３', "'123456789013", '123,456,789,013', '123456789013.0'])('%s passes', (typed) => {
+  test.each([
+    '1234-5678-9013',
+    '１２３４ー５６７８ー９０１３',
+    "'123456789013",
+    '123,456,789,013',
+    '123456789013.0',
+  ])('%s passes', (typed) => {
     expect(bareTrackingNo(typed)).toBe('123456789013');
     expect(faultOf(typed, 'yamato')).toBeUndefined();
   });

@@ -8,7 +8,11 @@ import { attentionItems, type AttentionRow } from './tables';
 export type NewAttentionItem = Pick<AttentionRow, 'kind' | 'userId' | 'donationId'> &
   Partial<Pick<AttentionRow, 'parcelId' | 'detail' | 'eventHash'>>;
 
-export const raiseAttention = ({ clock }: Services, tx: Tx, items: readonly NewAttentionItem[]): Promise<void> =>
+export const raiseAttention = (
+  { clock }: Services,
+  tx: Tx,
+  items: readonly NewAttentionItem[],
+): Promise<void> =>
   insertMany(
     tx,
     attentionItems,

@@ -43,10 +43,22 @@ export async function cancelParcels(
 
   await tx
     .update(parcels)
-    .set({ endedAs: 'cancelled', cancelRequest: null, requestedPreferences: null, problemReported: false, updatedAt: now })
+    .set({
+      endedAs: 'cancelled',
+      cancelRequest: null,
+      requestedPreferences: null,
+      problemReported: false,
+      updatedAt: now,
+    })
     .where(ofDonation);
   const itsItems = eq(attentionItems.donationId, donation.id);
-  await settleAttention(services, tx, itsItems, ['cancel_request', 'change_request', 'problem_report'], 'lapsed');
+  await settleAttention(
+    services,
+    tx,
+    itsItems,
+    ['cancel_request', 'change_request', 'problem_report'],
+    'lapsed',
+  );
   return 'cancelled';
 }
 

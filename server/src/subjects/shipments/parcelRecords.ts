@@ -30,7 +30,10 @@ export async function parcelRecordsOf(db: Db, donationIds: readonly string[]): P
 }
 
 /** The events that count: neither retracted nor waiting for their date. */
-export const standingEvents = ({ events, nextEventAt }: Pick<ParcelRecord, 'events' | 'nextEventAt'>): KnownEvent[] =>
+export const standingEvents = ({
+  events,
+  nextEventAt,
+}: Pick<ParcelRecord, 'events' | 'nextEventAt'>): KnownEvent[] =>
   events.filter(({ retracted, occurredAt }) => !retracted && !(nextEventAt && occurredAt >= nextEventAt));
 
 export const journeyOfParcel = (parcel: ParcelRecord): Journey<KnownEvent> =>

@@ -11,7 +11,17 @@ import {
   type ParcelStatus,
 } from '@hometown-tax/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytes, instantColumn, primaryId, sealed } from '../../platform/database/columns';
 import { donorId } from '../accounts/tables';
 import { donations } from '../donations/tables';
@@ -81,13 +91,25 @@ export const parcels = pgTable(
   (parcel) => [
     uniqueIndex('parcels_donation').on(parcel.donationId, parcel.number),
     index('parcels_user').on(parcel.userId),
-    index('parcels_queue').on(parcel.queue, parcel.dueTo, parcel.id).where(sql`queue is not null`),
-    index('parcels_late').on(parcel.dueTo, parcel.id).where(sql`queue is not null`),
+    index('parcels_queue')
+      .on(parcel.queue, parcel.dueTo, parcel.id)
+      .where(sql`queue is not null`),
+    index('parcels_late')
+      .on(parcel.dueTo, parcel.id)
+      .where(sql`queue is not null`),
     index('parcels_exportable').on(parcel.supplier, parcel.dueFrom).where(isExportable),
-    index('parcels_export').on(parcel.exportId).where(sql`export_id is not null`),
-    index('parcels_tracking').on(parcel.trackingHash).where(sql`tracking_hash is not null`),
-    index('parcels_remind').on(parcel.remindAt).where(sql`remind_at is not null`),
-    index('parcels_next_event').on(parcel.nextEventAt).where(sql`next_event_at is not null and ended_as is null`),
+    index('parcels_export')
+      .on(parcel.exportId)
+      .where(sql`export_id is not null`),
+    index('parcels_tracking')
+      .on(parcel.trackingHash)
+      .where(sql`tracking_hash is not null`),
+    index('parcels_remind')
+      .on(parcel.remindAt)
+      .where(sql`remind_at is not null`),
+    index('parcels_next_event')
+      .on(parcel.nextEventAt)
+      .where(sql`next_event_at is not null and ended_as is null`),
   ],
 );
 export type ParcelRow = typeof parcels.$inferSelect;
@@ -142,7 +164,9 @@ export const attentionItems = pgTable(
     settlement: text('settlement', { enum: [...settlements, 'lapsed'] }),
   },
   (item) => [
-    index('attention_items_open').on(item.createdAt, item.id).where(sql`settled_at is null`),
+    index('attention_items_open')
+      .on(item.createdAt, item.id)
+      .where(sql`settled_at is null`),
     index('attention_items_donation').on(item.donationId),
     index('attention_items_parcel').on(item.parcelId),
     index('attention_items_user').on(item.userId),

@@ -53,7 +53,9 @@ export const parcelView = (parcel: ParcelRecord, key: DonorKey, now: Date): z.in
 
 const timelineView = (records: readonly ParcelRecord[]): DeliveryView['timeline'] =>
   records
-    .flatMap((parcel) => journeyOfParcel(parcel).entries.map((entry) => ({ ...entry, parcel: parcel.number })))
+    .flatMap((parcel) =>
+      journeyOfParcel(parcel).entries.map((entry) => ({ ...entry, parcel: parcel.number })),
+    )
     .sort((a, b) => a.occurredAt.getTime() - b.occurredAt.getTime());
 
 export const deliveryView = (records: readonly ParcelRecord[], key: DonorKey, now: Date): DeliveryView => ({

@@ -99,7 +99,9 @@ function previewCells({ receiptNo, report }: ImportRow, language: Language): str
     parcelStatusNames[status][language],
     carrier ? carrierNames[carrier][language] : '',
     carrierTrackingNo ?? '',
-    occurredAt ? `${japanDay(occurredAt)}${dayOnly ? '' : ` ${japanTimeOfDay(occurredAt)}`}` : undated[language],
+    occurredAt
+      ? `${japanDay(occurredAt)}${dayOnly ? '' : ` ${japanTimeOfDay(occurredAt)}`}`
+      : undated[language],
   ];
 }
 

@@ -2,10 +2,11 @@ import { bareDigits, carrierNames, type Carrier, type Wording } from '@hometown-
 import { factsOf } from './carriers';
 
 /** Without hyphens and spaces, or what a spreadsheet adds: an apostrophe, grouping marks, a zero fraction. */
-export const bareTrackingNo = (typed: string): string => bareDigits(typed)
-.replace(/^'|[.,]00?$/g, '')
-.replace(/^\d{1,3}([.,]\d{3})+$/, (grouped) => grouped.replace(/\D/g, ''))
-.toUpperCase();
+export const bareTrackingNo = (typed: string): string =>
+  bareDigits(typed)
+    .replace(/^'|[.,]00?$/g, '')
+    .replace(/^\d{1,3}([.,]\d{3})+$/, (grouped) => grouped.replace(/\D/g, ''))
+    .toUpperCase();
 
 /** The last digit is the others, read as one number, modulo 7. */
 const hasRightCheckDigit = (digits: string): boolean =>
