@@ -3,7 +3,7 @@ import { translations } from './translations';
 export const campaigns = translations({
   ja: {
     title: 'キャンペーン',
-    rate: '寄付額の{{rate}}還元',
+    rate: '最大{{rate}}ポイント還元',
     titleWithRate: '{{title}}（{{rate}}還元）',
     until: '{{time}}まで',
     pointCount: '{{points}}ポイント',
@@ -49,7 +49,7 @@ export const campaigns = translations({
   },
   en: {
     title: 'Campaign',
-    rate: '{{rate}} back in points',
+    rate: 'Up to {{rate}} in points',
     titleWithRate: '{{title}} ({{rate}} back)',
     until: 'Until {{time}}',
     pointCount: '{{points}} points',

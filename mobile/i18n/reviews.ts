@@ -68,7 +68,7 @@ export const reviews = translations({
       stars5: 'Excellent',
     },
     text: 'Your review',
-    textPlaceholder: 'Taste, quantity, packing, how you enjoyed it…',
+    textPlaceholder: 'Taste, quantity, packing, how you enjoyed it',
     length: '{{length}} / {{max}} characters (at least {{min}})',
     publishedAs: 'Everyone will see this under the name “{{name}}”. Leave out personal details.',
     favourites: {

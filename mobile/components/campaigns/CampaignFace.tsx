@@ -10,7 +10,7 @@ import { useFormat } from '@/i18n';
 function Coins(): ReactElement {
   return (
     <View aria-hidden>
-      <Svg width={72} height={72} viewBox="0 0 72 72">
+      <Svg width={64} height={64} viewBox="0 0 72 72">
         <G stroke={colors.band} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
           <Circle cx={47} cy={26} r={18} fill={colors.page} />
           <Circle cx={30} cy={43} r={24} fill={colors.accent} />
@@ -33,12 +33,12 @@ export function CampaignFace({
   const { t } = useTranslation('campaigns');
   const format = useFormat();
   return (
-    <View className="gap-2 rounded-card bg-highlight p-4">
+    <View className="gap-1 rounded-card bg-highlight p-4">
+      <Text variant="small" bold>
+        {campaign.title}
+      </Text>
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
-          <Text variant="small" bold>
-            {campaign.title}
-          </Text>
           <Text variant="title">{t('rate', { rate: formatRate(campaign.rateBp) })}</Text>
           <Text variant="caption">{t('until', { time: format.dateTime(campaign.endAt) })}</Text>
         </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState, PagedList, Screen } from '@/components/common';
 import type { ScreenProps } from '@/routes/navigation';
 import { giftReviewPages } from '@/store/reviews';
@@ -14,7 +15,14 @@ export function Reviews({ route }: ScreenProps<'Reviews'>): ReactElement {
     <Screen title={t('title')} scroll={false}>
       <PagedList
         pages={pages}
-        header={summary && summary.reviewCount > 0 && <RatingSummary summary={summary} />}
+        header={
+          summary &&
+          summary.reviewCount > 0 && (
+            <View className="pt-3">
+              <RatingSummary summary={summary} />
+            </View>
+          )
+        }
         renderItem={(review) => <ReviewRow review={review} />}
         empty={<EmptyState drawing="papers" message={t('none')} />}
       />

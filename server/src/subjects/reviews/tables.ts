@@ -10,17 +10,14 @@ export interface ReviewWords {
   text: string;
 }
 
-const giftId = () =>
-  uuid('gift_id')
-    .notNull()
-    .references(() => gifts.id);
-
 /** A donor's review has a user, a donation and sealed text. A demo review has `demoWords` instead. */
 export const reviews = pgTable(
   'reviews',
   {
     id: primaryId(),
-    giftId: giftId(),
+    giftId: uuid('gift_id')
+      .notNull()
+      .references(() => gifts.id),
     userId: uuid('user_id').references(() => users.id, { onDelete: 'cascade' }),
     donationId: uuid('donation_id')
       .unique()
@@ -59,7 +56,13 @@ export const isShown = sql`not ${reviews.hidden} and not ${reviews.withheld}`;
 
 export const favourites = pgTable(
   'favourites',
-  { userId: donorId(), giftId: giftId(), createdAt: instantColumn('created_at').notNull() },
+  {
+    userId: donorId(),
+    giftId: uuid('gift_id')
+      .notNull()
+      .references(() => gifts.id),
+    createdAt: instantColumn('created_at').notNull(),
+  },
   (favourite) => [
     uniqueIndex('favourites_once').on(favourite.userId, favourite.giftId),
     index('favourites_newest').on(favourite.userId, favourite.createdAt, favourite.giftId),
