@@ -1,8 +1,8 @@
 import { defineTexts } from '@/i18n';
 
 export const titles = {
-  donations: { ja: '寄附', en: 'Donations' },
-  donorReport: { ja: '寄附者リスト', en: 'Donor report' },
+  donations: { ja: '寄付', en: 'Donations' },
+  donorReport: { ja: '寄付者リスト', en: 'Donor report' },
   chargeCheck: { ja: '決済の照合', en: 'Charge check' },
 };
 
@@ -23,7 +23,7 @@ export const useTexts = defineTexts('donations', {
   notRequested: { ja: '希望しない', en: 'Not requested' },
   cancelledAt: { ja: 'キャンセル日時', en: 'Cancelled on' },
   cancelReason: { ja: 'キャンセル理由', en: 'Cancelled by' },
-  by_donor: { ja: '寄附者の希望', en: 'The donor' },
+  by_donor: { ja: '寄付者の希望', en: 'The donor' },
   by_operator: { ja: '担当者の操作', en: 'An operator' },
   by_expired: { ja: '支払期限切れ', en: 'The time limit' },
   by_account_deleted: { ja: '退会', en: "The account's deletion" },
@@ -33,11 +33,11 @@ export const useTexts = defineTexts('donations', {
   details: { ja: '申込内容', en: 'Details' },
   timeline: { ja: '配送状況', en: 'Shipment' },
   noDonations: {
-    ja: '該当する寄附はありません。受付番号や状態をご確認ください。',
+    ja: '該当する寄付はありません。受付番号や状態をご確認ください。',
     en: 'No donation matches. Check the receipt number and the state.',
   },
-  cancelDonation: { ja: '寄附をキャンセル', en: 'Cancel donation' },
-  cancelQuestion: { ja: '寄附 {{receiptNo}} をキャンセルしますか？', en: 'Cancel donation {{receiptNo}}?' },
+  cancelDonation: { ja: '寄付をキャンセル', en: 'Cancel donation' },
+  cancelQuestion: { ja: '寄付 {{receiptNo}} をキャンセルしますか？', en: 'Cancel donation {{receiptNo}}?' },
   cancelEffects: {
     ja: '決済済みの場合は全額を返金し、ポイントを取り消します。元には戻せません。',
     en: 'Any payment is refunded in full and its points are reversed. This cannot be undone.',
@@ -48,7 +48,7 @@ export const useTexts = defineTexts('donations', {
     en: 'The supplier has this order. Once they have stopped it, approve the request under "Needs attention" at the shipment desk.',
   },
   donorReportLead: {
-    ja: '受領証明書やワンストップ特例申請書の送付用に、決済済みの寄附を自治体ごとに出力します。',
+    ja: '受領証明書やワンストップ特例申請書の送付用に、決済済みの寄付を自治体ごとに出力します。',
     en: "One municipality's paid donations, so that it can send receipts and one-stop forms.",
   },
   from: { ja: '決済日（開始）', en: 'Paid from' },

@@ -1,13 +1,18 @@
-import { formatYen, type NewDonation, type PostalAddress } from '@hometown-tax/contract';
+import {
+  formatYen,
+  livesIn,
+  ownMunicipalityReason,
+  type NewDonation,
+  type PostalAddress,
+} from '@hometown-tax/contract';
 import { type Problem, problem } from '../../platform/problems';
 import type { GiftRow, MunicipalityRow } from '../catalogue/tables';
-import { livesIn } from './residence';
 
 /** Unpaid donations hold stock, so one donor may have only so many. */
 export const MAX_UNPAID_DONATIONS = 20;
 
 const giftClosed = problem(409, 'gift_closed', {
-  ja: 'この返礼品は現在、寄附を受け付けていません。',
+  ja: 'この返礼品は現在、寄付を受け付けていません。',
   en: 'This gift is not taking donations at the moment.',
 });
 
@@ -19,19 +24,16 @@ const tooFewLeft = (stock: number): Problem =>
     en: `Only ${stock} left. Choose a smaller quantity.`,
   })({ field: 'quantity', details: { stock } });
 
-const ownMunicipality = problem(422, 'own_municipality', {
-  ja: '住民票のある自治体からは、制度上、返礼品を受け取れません。ほかの自治体の返礼品をお選びください。',
-  en: 'By law, the municipality where you are registered cannot send you a gift. Choose one from elsewhere.',
-});
+const ownMunicipality = problem(422, 'own_municipality', ownMunicipalityReason);
 
 const amountChanged = (amount: number): Problem =>
   problem(409, 'amount_changed', {
-    ja: `寄附金額が${formatYen(amount, 'ja')}に変更されました。内容をご確認のうえ、もう一度お申し込みください。`,
+    ja: `寄付金額が${formatYen(amount, 'ja')}に変更されました。内容をご確認のうえ、もう一度お申し込みください。`,
     en: `The amount has changed to ${formatYen(amount, 'en')}. Check it, then confirm again.`,
   })({ field: 'expectedAmount', details: { amount } });
 
 const tooManyUnpaid = problem(409, 'too_many_unpaid', {
-  ja: `お支払い待ちの寄附が${MAX_UNPAID_DONATIONS}件あります。お支払いかキャンセルのあとにお申し込みください。`,
+  ja: `お支払い待ちの寄付が${MAX_UNPAID_DONATIONS}件あります。お支払いかキャンセルのあとにお申し込みください。`,
   en: `You have ${MAX_UNPAID_DONATIONS} unpaid donations. Pay or cancel one first.`,
 });
 

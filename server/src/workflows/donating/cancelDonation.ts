@@ -17,7 +17,7 @@ interface Cancellation {
 }
 
 const donorErased = problem(409, 'donor_erased', {
-  ja: '寄附者のデータは削除済みのため、返金できません。',
+  ja: '寄付者のデータは削除済みのため、返金できません。',
   en: "The donor's data has been erased, so there is no card to refund.",
 });
 

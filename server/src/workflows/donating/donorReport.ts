@@ -15,11 +15,11 @@ const ROWS_PER_TURN = 500;
 
 const header = [
   '受付番号',
-  '寄附日',
-  '寄附金額',
+  '寄付日',
+  '寄付金額',
   '返礼品',
   '数量',
-  '寄附者氏名',
+  '寄付者氏名',
   '郵便番号',
   '都道府県',
   '市区町村',
@@ -30,7 +30,7 @@ const header = [
 ];
 
 const tooManyRows = problem(422, 'report_too_large', {
-  ja: `この期間の寄附は${MAX_ROWS.toLocaleString('en')}件を超えています。期間を分けて出力してください。`,
+  ja: `この期間の寄付は${MAX_ROWS.toLocaleString('en')}件を超えています。期間を分けて出力してください。`,
   en: `This period has over ${MAX_ROWS.toLocaleString('en')} donations. Export it in shorter periods.`,
 });
 
@@ -70,7 +70,7 @@ type Cells = (string | number | null | undefined)[];
 function cellsOf({ vault }: Services, row: Awaited<ReturnType<typeof selectGifts>>[number]): Cells {
   const given = [row.receiptNo, row.paidAt && japanDay(row.paidAt), row.amount, row.giftTitle, row.quantity];
   if (!row.wrappedKey || !row.parties)
-    return [...given, ...Array<string>(7).fill(''), '寄附者データ削除済み'];
+    return [...given, ...Array<string>(7).fill(''), '寄付者データ削除済み'];
   const { name, address } = vault.donorKey(row.wrappedKey).open(row.parties).donor;
   // With its hyphen, a spreadsheet keeps a postal code's leading zero.
   const postalCode = address.postalCode.replace(/^\d{3}/, '$&-');

@@ -41,12 +41,12 @@ const tokensOnly = problem(422, 'token_required', {
 });
 
 const inProgress = problem(409, 'payment_in_progress', {
-  ja: 'この寄附のお支払いを処理しています。しばらくお待ちください。',
+  ja: 'この寄付のお支払いを処理しています。しばらくお待ちください。',
   en: 'A payment for this donation is being processed. Please wait a moment.',
 });
 
 const closed = problem(409, 'donation_cancelled', {
-  ja: 'この寄附はキャンセルされたか、お支払い期限を過ぎています。もう一度お申し込みください。',
+  ja: 'この寄付はキャンセルされたか、お支払い期限を過ぎています。もう一度お申し込みください。',
   en: 'This donation was cancelled or ran out of time. Please apply again.',
 });
 

@@ -1,4 +1,10 @@
-import type { PostalAddress } from '@hometown-tax/contract';
+import type { PostalAddress } from '../accounts';
+import type { Wording } from '../core';
+
+export const ownMunicipalityReason: Wording = {
+  ja: '住民票のある自治体からは、制度上、返礼品を受け取れません。ほかの自治体の返礼品をお選びください。',
+  en: 'By law, the municipality where you are registered cannot send you a gift. Choose one from elsewhere.',
+};
 
 const folded = (place: string): string =>
   place
