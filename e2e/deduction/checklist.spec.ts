@@ -13,7 +13,7 @@ test('acceptance 9: ticking all one-stop tasks of a donation raises the progress
   const ready = await readyToDonate(donor);
   for (const nth of [0, 1]) await give(ready, await giftFrom(operator, nth));
   const page = await openApp({ donor });
-  await button(page, 'Deduction steps: 6').click();
+  await button(page, 'Deduction steps 6').click();
   await expect(progressOn(page)).toHaveAttribute('aria-valuenow', '0');
 
   for (const task of await page
@@ -24,7 +24,7 @@ test('acceptance 9: ticking all one-stop tasks of a donation raises the progress
   await expect(progressOn(page)).toHaveAttribute('aria-valuenow', '50');
   await expectAccessible(page);
   await button(page, 'Back').click();
-  await expect(button(page, 'Deduction steps: 3')).toBeVisible();
+  await expect(button(page, 'Deduction steps 3')).toBeVisible();
 });
 
 test('a donor who must file is offered the return, and can print a summary', async ({ openApp, donor }) => {
@@ -46,7 +46,7 @@ test('offline, the last balance shows with its time, and ticks survive a restart
   await saveLimit(donor, 60_000);
   await giveElsewhere(donor, 0, 12_000);
   const page = await openApp({ donor });
-  await button(page, 'Deduction steps: 3').click();
+  await button(page, 'Deduction steps 3').click();
   const tasks = page.getByRole('checkbox');
   await expect(tasks).toHaveCount(3);
   await page.evaluate(() => navigator.serviceWorker.ready);
@@ -59,7 +59,7 @@ test('offline, the last balance shows with its time, and ticks survive a restart
   await page.goto('/app/');
   await expect(balanceOn(page)).toContainText('¥48,000');
   await expect(page.getByText(/^As of /)).toBeVisible();
-  await button(page, 'Deduction steps: 3').click();
+  await button(page, 'Deduction steps 3').click();
   await expect(page.getByText('2 of 3 steps done')).toBeVisible();
   expect((await dashboardOf(donor)).todos.deduction).toBe(3);
 
@@ -67,5 +67,5 @@ test('offline, the last balance shows with its time, and ticks survive a restart
   await expect.poll(async () => (await dashboardOf(donor)).todos.deduction).toBe(1);
   await expect(tasks.nth(1)).not.toBeChecked();
   await button(page, 'Back').click();
-  await expect(button(page, 'Deduction steps: 1')).toBeVisible();
+  await expect(button(page, 'Deduction steps 1')).toBeVisible();
 });

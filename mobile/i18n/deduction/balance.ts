@@ -40,7 +40,6 @@ export const balance = translations({
     },
     todos: {
       title: 'やること',
-      tile: '{{label}} {{count}}件',
       pay: 'お支払い待ち',
       awaitingGift: 'お届け待ち',
       review: 'レビュー待ち',
@@ -144,7 +143,6 @@ export const balance = translations({
     },
     todos: {
       title: 'To do',
-      tile: '{{label}}: {{count}}',
       pay: 'To pay',
       awaitingGift: 'Awaiting gift',
       review: 'To review',

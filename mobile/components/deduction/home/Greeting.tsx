@@ -9,7 +9,7 @@ export function Greeting({ children }: { children?: ReactNode }): ReactElement {
   const donor = useDonor();
   return (
     <View className="flex-row flex-wrap items-center gap-3 pt-2">
-      <View className="min-w-28 flex-1">
+      <View className="min-w-[7rem] flex-1">
         <Text variant="small" tone="muted">
           {t(donor ? 'home.hello' : 'home.welcome')}
         </Text>

@@ -18,24 +18,23 @@ interface TileProps {
 }
 
 function Tile({ label, count, icon, tone, onPress }: TileProps): ReactElement {
-  const { t } = useTranslation('deduction');
   return (
     <Pressable
       role="button"
-      aria-label={t('todos.tile', { label, count })}
       onPress={onPress}
-      className="min-h-[92px] grow basis-[45%] justify-between rounded-tile border p-3 active:opacity-60"
+      className="min-h-[92px] grow basis-[45%] flex-col-reverse justify-between rounded-tile border p-3 active:opacity-60"
       style={{ borderColor: colors[tone] }}
     >
+      {/* First in the markup and last on screen, so that it is read out before its count. */}
+      <Text variant="small" bold>
+        {label}
+      </Text>
       <View className="flex-row justify-between">
         <Text variant="figure" tone={count > 0 ? 'body' : 'muted'} bold={count > 0}>
           {count}
         </Text>
         <Icon name={icon} size={26} tone={tone} />
       </View>
-      <Text variant="small" bold>
-        {label}
-      </Text>
     </Pressable>
   );
 }
