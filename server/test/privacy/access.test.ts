@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { donateAndPay } from '../support/donations';
 import { useServer } from '../support/server';
 import { endpointsOf, routeName, sightings, textOf } from './inspection';
-import { CONTACT, MARKERS, PRIVATE, SECRET, useEveryFeature } from './markedDonor';
+import { CONTACT, MARKERS, OUTSIDE_AMOUNT, PRIVATE, SECRET, useEveryFeature } from './markedDonor';
 import { inputsNaming, namesOnlyPublicThings, readsOf } from './routeInputs';
 
 const mounted = [];
@@ -114,7 +114,9 @@ describe('another donor', () => {
 
   it('reads nothing of the donor through any route', async () => {
     const replies = await repliesTo(stranger, reads('donor', 'guestOrDonor'));
-    expect(sightings({ ...PRIVATE, ...CONTACT, ...SECRET, id: life.donor.id }, replies)).toEqual([]);
+    expect(
+      sightings({ ...PRIVATE, ...CONTACT, ...SECRET, OUTSIDE_AMOUNT, id: life.donor.id }, replies),
+    ).toEqual([]);
   });
 
   it('has a try at every route that takes an id', () => {
@@ -143,11 +145,13 @@ describe('another donor', () => {
     const own = await donateAndPay(stranger, life.gift);
     const mixed = [
       [api.changeParcelPreferences, { params: own.parcels[0], body: { addressId: life.donor.addressId } }],
-      [
-        api.readdressParcels,
-        { params: { id: stranger.addressId }, body: { parcelIds: [life.donations.paid.parcels[0].id] } },
-      ],
     ];
+    const readdress = (parcelId) =>
+      stranger.refusal(api.readdressParcels, {
+        params: { id: stranger.addressId },
+        body: { parcelIds: [parcelId] },
+      });
+    expect(await readdress(life.donations.paid.parcels[0].id)).toEqual(await readdress(crypto.randomUUID()));
     // These ignore an id that is not the caller's.
     const ignoring = [api.previewPaymentWarnings, api.markNotificationsRead, api.createOutsideDonation];
     for (const [endpoint, input] of [...inputsNaming(life), ...mixed]) {
@@ -169,7 +173,7 @@ describe('an operator', () => {
     replies.points = textOf(
       await server.operator.send(api.lookUpDonorPoints, { body: { donor: CONTACT.email } }),
     );
-    expect(sightings({ ...PRIVATE, ...SECRET }, replies)).toEqual([]);
+    expect(sightings({ ...PRIVATE, ...SECRET, OUTSIDE_AMOUNT }, replies)).toEqual([]);
     const shapes = open('operator')
       .filter(({ reply }) => reply !== 'file')
       .map(({ reply }) => JSON.stringify(z.toJSONSchema(reply, { unrepresentable: 'any' })));
@@ -178,7 +182,7 @@ describe('an operator', () => {
 
   it('leaves an audit entry with every reply that holds a name, address or phone number', async () => {
     const identifying = Object.fromEntries(
-      Object.entries(CONTACT).filter(([name]) => !/^(problem|note|away)/.test(name)),
+      Object.entries(CONTACT).filter(([name]) => !/^(problem|note|away|retraction)/.test(name)),
     );
     const entries = async () => (await server.query('select from audit_log')).length;
     const showing = new Set();

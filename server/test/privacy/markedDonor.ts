@@ -7,8 +7,7 @@ export const PRIVATE = {
   salary: 8_735_291,
   socialInsurance: 1_319_743,
   medicalCosts: 937_163,
-  limit: 7_193_571,
-  outsideAmount: 4_173_913,
+  limit: 6_281_947,
   outsideNote: '印メモ他サイト',
   deviceName: '印の端末',
   pushToken: 'marked-push-token',
@@ -30,6 +29,7 @@ export const CONTACT = {
   newStreet: '印転居先七丁目',
   awayFrom: '2027-11-23',
   problem: '印の箱がつぶれていました',
+  retraction: '印野さま宛ての別便と取り違え',
   noteTitle: '印さまへのご連絡',
   noteBody: '印さま宛ての本文です',
 };
@@ -41,12 +41,14 @@ export const PUBLISHED = { displayName: '印のニックネーム', review: '印
 export const SECRET = {
   password: 'marked-password',
   firstPassword: 'marked-first-password',
-  cardNumber: '4242424242424242',
+  cardNumber: '5555555555554444',
   refusedCardNumber: '4000007193570002',
   cardName: 'MARKED CARDHOLDER',
 };
 
 export const MARKERS = { ...PRIVATE, ...CONTACT, ...PUBLISHED, ...SECRET };
+/** Stored in the clear, as every donation's amount is, and shown to nobody else. */
+export const OUTSIDE_AMOUNT = 4_173_913;
 export const TRACKING_NUMBER = '471935713911';
 
 export const ADDRESS = {
@@ -132,6 +134,12 @@ async function donateEveryWay(server, donor) {
     carrierTrackingNo: TRACKING_NUMBER,
   });
   await ship(donations.shipped, { status: 'shipped' });
+  await ship(donations.shipped, { status: 'in_transit' });
+  const { events } = await server.operator.call(api.getDeskParcel, { params: donations.shipped.parcels[0] });
+  await server.operator.call(api.retractShipmentEvent, {
+    params: events.find(({ status }) => status === 'in_transit'),
+    body: { reason: CONTACT.retraction },
+  });
   const parcelExport = await server.operator.call(api.createParcelExport, { body: {} });
   await donor.call(api.cancelOwnDonation, { params: donations.exported });
   donations.paid = await pay();
@@ -166,7 +174,7 @@ async function planDeduction(donor) {
     body: { simulatedLimit: PRIVATE.limit, inputs },
   });
   const outside = await donor.call(api.createOutsideDonation, {
-    body: { municipalityCode: MUNICIPALITY_CODES[1], amount: PRIVATE.outsideAmount, donatedOn: '2027-03-01' },
+    body: { municipalityCode: MUNICIPALITY_CODES[1], amount: OUTSIDE_AMOUNT, donatedOn: '2027-03-01' },
   });
   await donor.call(api.updateOutsideDonation, { params: outside, body: { note: PRIVATE.outsideNote } });
   const { items } = await donor.call(api.listDeductionTasks);

@@ -69,6 +69,8 @@ describe('while the account is open', () => {
     const download = JSON.stringify(await donor.call(api.downloadAccountData));
     const given = { ...PRIVATE, ...CONTACT, ...PUBLISHED, TRACKING_NUMBER };
     delete given.pushToken;
+    // An operator's own note, which the donor never gave or saw.
+    delete given.retraction;
     expect(Object.keys(given).filter((name) => !download.includes(String(given[name])))).toEqual([]);
     expect(
       sightings({ ...SECRET, token: donor.token, hash: '$argon2', bytes: '"type":"Buffer"' }, { download }),
@@ -76,7 +78,13 @@ describe('while the account is open', () => {
   });
 
   it('the download reads every table of donors’ data, apart from the server’s working state', async () => {
-    const workingState = ['jobs', 'password_resets', 'idempotency_records', 'deletion_requests'];
+    const workingState = [
+      'jobs',
+      'queued_pushes',
+      'password_resets',
+      'idempotency_records',
+      'deletion_requests',
+    ];
     vi.spyOn(console, 'error').mockImplementation(() => undefined);
     vi.spyOn(server.services.limiter, 'consume').mockResolvedValue();
     const unread = [];

@@ -1,4 +1,4 @@
-import { and, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { anonymised, erasedWithDonor } from '../../platform/erasure';
 import type { Feature } from '../../platform/feature';
 import type { Sweep } from '../../platform/jobs/definitions';
@@ -35,6 +35,16 @@ export const paymentsFeature: Feature = {
     }),
     erasedWithDonor(idempotencyRecords),
   ],
+  async exportDonorData({ db }, donor) {
+    const { donationId, status, createdAt, userId } = paymentAttempts;
+    return {
+      paymentAttempts: await db
+        .select({ donationId, status, createdAt })
+        .from(paymentAttempts)
+        .where(eq(userId, donor.id))
+        .orderBy(createdAt),
+    };
+  },
   // A broken adapter stops the start, rather than the first payment.
   start: async (services) => void (await processorOf(services)),
 };
