@@ -2,6 +2,7 @@ import { addressFields, type Address, type AddressFields as Fields } from '@home
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FormScreen, QueryView, Screen, useSchemaForm } from '@/components/common';
+import { useReaddressOffer } from '@/components/shipments/useReaddressOffer';
 import { FormSkeleton } from '@/components/skeletons';
 import { useAppNavigation, type ScreenProps } from '@/routes/navigation';
 import { showToast } from '@/services/toast';
@@ -14,6 +15,7 @@ function AddressForm({ saved }: { saved?: Address }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
+  const offerToReaddress = useReaddressOffer();
   const form = useSchemaForm(addressFields, saved ? { ...saved, line2: saved.line2 ?? '' } : blankAddress);
 
   async function save(body: Fields): Promise<void> {
@@ -21,6 +23,7 @@ function AddressForm({ saved }: { saved?: Address }): ReactElement {
       saved ? addressUpdate.send({ params: { id: saved.id }, body }) : addressCreation.send({ body }),
     );
     showToast(t('common:saved'));
+    if (saved) await offerToReaddress(saved.id);
     navigation.goBack();
   }
 

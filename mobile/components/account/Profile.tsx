@@ -1,5 +1,5 @@
-import { displayName, donorIdentity, type User } from '@hometown-tax/contract';
-import type { ReactElement } from 'react';
+import { displayName, donorIdentity, type DonorIdentity, type User } from '@hometown-tax/contract';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,19 +14,26 @@ import {
   TextField,
   useSchemaForm,
 } from '@/components/common';
+import { MoveNotice } from '@/components/deduction/MoveNotice';
 import { FormSkeleton } from '@/components/skeletons';
 import { useAppNavigation } from '@/routes/navigation';
 import { showToast } from '@/services/toast';
 import { addressesQuery, donorIdentityUpdate } from '@/store/account';
+import { moveNoticesQuery } from '@/store/deduction/checklist';
 import { useAppDispatch } from '@/store/hooks';
 import { accountQuery, accountUpdate } from '@/store/session';
 import { DonorIdentityFields } from './AddressFields';
-import { blankIdentity, identityFrom } from './addressValues';
+import { addressLines, blankIdentity, identityFrom } from './addressValues';
 
 /** Someone who has not yet donated can change their display name without giving an address. */
 const schema = z.object({ displayName, donor: donorIdentity.nullable() });
 
-function ProfileForm({ user }: { user: User }): ReactElement {
+const hasMoved = (before: DonorIdentity | null, after: DonorIdentity | null): boolean =>
+  before !== null &&
+  after !== null &&
+  addressLines(before.address).join() !== addressLines(after.address).join();
+
+function ProfileForm({ user, onMustTellOfMove }: { user: User; onMustTellOfMove: () => void }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -42,10 +49,14 @@ function ProfileForm({ user }: { user: User }): ReactElement {
   const hasIdentity = useWatch({ control: form.control, name: 'donor', compute: Boolean });
 
   async function save({ displayName, donor }: z.output<typeof schema>): Promise<void> {
+    // Asked first, so that a failure cannot leave the move saved and the donor untold.
+    const mustTell =
+      hasMoved(user.donor, donor) && (await dispatch(moveNoticesQuery.fetch())).items.length > 0;
     if (displayName !== user.displayName) await dispatch(accountUpdate.send({ body: { displayName } }));
     if (donor) await dispatch(donorIdentityUpdate.send({ body: donor }));
     showToast(t('common:saved'));
-    navigation.goBack();
+    if (mustTell) onMustTellOfMove();
+    else navigation.goBack();
   }
 
   return (
@@ -83,9 +94,22 @@ function ProfileForm({ user }: { user: User }): ReactElement {
 }
 
 export function Profile(): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
+  const navigation = useAppNavigation();
   const query = accountQuery.useQuery();
-  if (query.currentData) return <ProfileForm user={query.currentData} />;
+  const [mustTellOfMove, setMustTellOfMove] = useState(false);
+  if (mustTellOfMove) {
+    return (
+      <Screen
+        title={t('links.Profile')}
+        footer={<Button label={t('common:done')} onPress={() => navigation.goBack()} />}
+      >
+        <MoveNotice />
+      </Screen>
+    );
+  }
+  if (query.currentData)
+    return <ProfileForm user={query.currentData} onMustTellOfMove={() => setMustTellOfMove(true)} />;
   return (
     <Screen title={t('links.Profile')}>
       <QueryView query={query} skeleton={<FormSkeleton fields={6} />}>

@@ -58,11 +58,12 @@ function ParcelFacts({ parcel }: { parcel: DeskParcelDetail }): ReactElement {
   const language = useLanguage();
   const { carrier, carrierTrackingNo, trackingUrl, shipsOn } = parcel;
   const number = formatTrackingNo(carrierTrackingNo ?? '');
+  const isUnshipped = !parcel.endedAs && ['scheduled', 'preparing'].includes(parcel.status);
   const facts: [string, ReactNode][] = [
     [t('status'), <ParcelStatus parcel={parcel} />],
     [t('gift'), <ParcelContents parcel={parcel} />],
     [t('supplier'), parcel.supplier],
-    [t('withSupplier'), t(parcel.withSupplier ? 'yes' : 'no')],
+    [t('withSupplier'), isUnshipped && t(parcel.withSupplier ? 'yes' : 'no')],
     [t('due'), formatDueDates(parcel, language)],
     [t('shipsOn'), shipsOn && format.date(shipsOn)],
     [t('carrier'), carrier && carrierNames[carrier][language]],
