@@ -14,7 +14,7 @@ export function GiftFacts({ gift }: { gift: Gift }): ReactElement {
     <Section title={t('gift.about')}>
       {gift.description ? <Text selectable>{gift.description}</Text> : null}
       <View className="rounded-card bg-field px-4 py-2">
-        <Fact label={t('gift.contents')} value={gift.contents || t('gift.contentsUnstated')} />
+        {gift.contents ? <Fact label={t('gift.contents')} value={gift.contents} /> : null}
         <Fact label={t('gift.shipWindow')} value={gift.shipWindow} />
         {gift.supplier ? <Fact label={t('gift.supplier')} value={gift.supplier} /> : null}
       </View>

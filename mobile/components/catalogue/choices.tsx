@@ -33,9 +33,7 @@ export function CategoryChips({
 export function SortSelect(choice: Choice<GiftSort>): ReactElement {
   const { t } = useTranslation('catalogue');
   const options = giftSorts.map((value) => ({ value, label: t(`sort.${value}`) }));
-  return (
-    <Select<GiftSort> hideLabel icon="swap-vertical" label={t('sort.label')} options={options} {...choice} />
-  );
+  return <Select<GiftSort> hideLabel label={t('sort.label')} options={options} {...choice} />;
 }
 
 export function PrefectureSelect(

@@ -16,6 +16,7 @@ const gift = {
   temperature: 'frozen',
   parcelCount: 1,
   description: 'オホーツク海のホタテです。',
+  contents: '1kg',
   shipWindow: '7〜14日で発送',
 };
 

@@ -1,8 +1,9 @@
-import { getRanking, listGifts } from '@hometown-tax/contract';
+import { cancelOwnDonation, getRanking, listGifts } from '@hometown-tax/contract';
 import { expect, test } from 'vitest';
 import { countSale } from '../../src/subjects/catalogue/sales';
 import { saveGifts } from '../../src/subjects/catalogue/saveGifts';
 import { createGift, GIFT_FIELDS } from '../support/catalogue';
+import { donateAndPay } from '../support/donations';
 import { useServer } from '../support/server';
 
 const server = useServer({ now: '2027-06-15T12:00:00+09:00' });
@@ -27,10 +28,11 @@ test('the ranking is the top 100 of a category, numbered', async () => {
 test('a payment moves a gift up at once, and its cancellation moves it back', async () => {
   await createGift(server, { title: 'A', category: 'meat', rankScore: 9 });
   const gift = await createGift(server, { title: 'B', category: 'meat', rankScore: 1 });
-  await count(gift, 1);
+  const donor = await server.donor();
+  const donation = await donateAndPay(donor, gift);
   expect(await titles('meat')).toEqual(['B', 'A']);
   expect((await server.guest.call(listGifts, { query: { q: '肉' } })).items[0].title).toBe('B');
-  await count(gift, -1);
+  await donor.call(cancelOwnDonation, { params: donation });
   expect(await titles('meat')).toEqual(['A', 'B']);
 });
 
