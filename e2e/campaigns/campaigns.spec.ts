@@ -1,11 +1,54 @@
-import { addDays, japanDay, listCampaigns } from '@hometown-tax/contract';
-import { donateAndPay } from '../../server/test/support/donations';
+import { addDays, japanDay, listCampaigns, MINUTE_MS, publishCampaign } from '@hometown-tax/contract';
+import { campaignFieldsAt } from '../../server/test/support/campaigns';
+import { CARDS, donateAndPay } from '../../server/test/support/donations';
 import { button, field, signInWith } from '../auth/helpers';
 import { listGift } from '../catalogue/helpers';
 import { readyToDonate } from '../reviews/helpers';
 import { expect, expectAccessible, test } from '../support';
 
 test.use({ ownServer: { DEMO_CATALOGUE: 'off' } });
+
+test('check 10: after entering a 14% campaign, 20,000 earns +2,800 points, and cancelling records −2,800', async ({
+  openApp,
+  donor,
+  operator,
+}) => {
+  await operator.call(publishCampaign, { body: campaignFieldsAt(new Date(Date.now() - MINUTE_MS)) });
+  const gift = await listGift(operator, { donationAmount: 20_000 });
+  const page = await openApp({ donor: await readyToDonate(donor), path: `gifts/${gift.id}/donate` });
+
+  await expect(page.getByText('Enter before paying to earn 2,800 points')).toBeVisible();
+  await button(page, 'Enter campaign').click();
+  await expect(page.getByText('This donation will earn 2,800 points')).toBeVisible();
+  const { number, expMonth, expYear, cvc, name } = CARDS.accepted;
+  const typed = {
+    'Card number': number,
+    'Expiry month': expMonth,
+    'Expiry year': expYear,
+    'Security code': cvc,
+    'Name on card': name,
+  };
+  for (const [label, value] of Object.entries(typed))
+    await page.getByLabel(label, { exact: true }).fill(String(value));
+  await button(page, 'Review donation').click();
+  await button(page, 'Confirm and pay ¥20,000').click();
+  await expect(page.getByText(/^Thank you!/)).toBeVisible();
+
+  await page.goto('/app/account');
+  await page.getByRole('button', { name: /^Points/ }).click();
+  const earned = page.getByRole('button', { name: /Earned in a campaign/ });
+  await expect(earned).toContainText('+2,800');
+  await expect(page.getByText('2,800 pt', { exact: true }).last()).toBeVisible();
+  await expectAccessible(page);
+
+  await earned.click();
+  await button(page, 'Cancel donation').click();
+  await button(page, 'Yes, cancel').click();
+  await expect(page.getByText('You cancelled this donation.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: /Donation cancelled/ })).toContainText('−2,800');
+  await expect(page.getByText('0 pt', { exact: true }).last()).toBeVisible();
+});
 
 test('an operator acknowledges the points rule and publishes, a guest enters from the banner, and points are used', async ({
   openApp,

@@ -20,7 +20,7 @@ test('check 6: a 4-star review of a delivered donation appears on Gift detail, a
   const donation = await donateAndPay(await readyToDonate(donor), gift);
   await deliver({ operator }, donation);
   const page = await openApp({ donor, path: `donations/${donation.id}` });
-  const seeGift = () => page.getByRole('button', { name: gift.title }).click();
+  const seeGift = () => page.getByRole('link', { name: gift.title }).click();
 
   await seeGift();
   await expect(page.getByText('1 review', { exact: true }).last()).toBeVisible();
