@@ -16,7 +16,7 @@ const folder = join(root, 'docs/screenshots');
 const SETTLE_MS = 3000;
 
 async function save(page: Page, name: string) {
-  await page.getByRole('heading').first().waitFor();
+  await page.getByRole('button').first().waitFor();
   await page.waitForTimeout(SETTLE_MS);
   await sharp(await page.screenshot())
     .webp({ quality: 80 })
