@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { CountBadge, Icon, Text } from '@/components/common';
+import { badgeCount, CountBadge, Icon, Text } from '@/components/common';
 import { tabs, type Tab } from './registry';
 
 const useNoBadge = (): number => 0;
@@ -24,7 +24,7 @@ function TabButton({
     <Pressable
       role="tab"
       aria-selected={selected}
-      aria-label={count > 0 ? `${label}, ${t('unread', { count })}` : label}
+      aria-label={count > 0 ? `${label}, ${t('unread', { shown: badgeCount(count) })}` : label}
       onPress={onPress}
       className="min-w-14 grow items-center pb-1.5 pt-2 active:opacity-60"
     >
@@ -32,7 +32,6 @@ function TabButton({
         className={`h-9 w-9 items-center justify-center rounded-full ${selected ? 'bg-highlight' : 'bg-transparent'}`}
       >
         <Icon name={icon} size={21} tone={selected ? 'ink' : 'muted'} />
-        {count > 0 && <CountBadge count={count} className="absolute -top-1 left-5" />}
       </View>
       {/* Five labels cannot grow far side by side; like the system's tab bars, these keep their size. */}
       <Text
@@ -44,6 +43,8 @@ function TabButton({
       >
         {label}
       </Text>
+      {/* After the label, so that what is shown reads in the order of the tab's name. */}
+      {count > 0 && <CountBadge count={count} className="absolute left-1/2 top-1 ml-0.5" />}
     </Pressable>
   );
 }

@@ -1,4 +1,4 @@
-export { Badge, CountBadge } from './content/Badge';
+export { Badge, badgeCount, CountBadge } from './content/Badge';
 export { Card } from './content/Card';
 export { Icon, type IconName } from './content/Icon';
 export { ProgressBar } from './content/ProgressBar';

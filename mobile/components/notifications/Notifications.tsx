@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  badgeCount,
   Button,
   EmptyState,
   IconButton,
@@ -21,7 +22,7 @@ import { openTarget } from './openTarget';
 import { PermissionBanner } from './PermissionBanner';
 
 function UnreadLine(): ReactElement | null {
-  const { t } = useTranslation('notifications');
+  const { t } = useTranslation(['notifications', 'common']);
   const unread = unreadQuery.useQuery();
   const [mark, { isLoading }] = markRead.useMutation();
   useRefetchOnFocus(unread);
@@ -30,7 +31,7 @@ function UnreadLine(): ReactElement | null {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-b border-line">
       <Text variant="small" tone="muted">
-        {t('unreadCount', { shown: count > 99 ? '99+' : count })}
+        {t('common:unread', { shown: badgeCount(count) })}
       </Text>
       <Button
         compact

@@ -24,6 +24,8 @@ export function Badge({
   );
 }
 
+export const badgeCount = (count: number): string => (count > 99 ? '99+' : String(count));
+
 interface CountBadgeProps {
   count: number;
   /** White, for an accent ground. */
@@ -37,7 +39,7 @@ export function CountBadge({ count, inverse, className = '' }: CountBadgeProps):
       className={`min-h-[18px] min-w-[18px] items-center justify-center rounded-full px-1 ${inverse ? 'bg-page' : 'bg-accent'} ${className}`}
     >
       <Text variant="tab" bold tone={inverse ? 'accent' : 'page'}>
-        {count > 99 ? '99+' : count}
+        {badgeCount(count)}
       </Text>
     </View>
   );
