@@ -73,6 +73,12 @@ describe('recording', () => {
     expect(await pushes.take()).toHaveLength(1);
   });
 
+  test('an undated event that is sent again after delivery counts once', async () => {
+    const { donation, read } = await paidGift(server);
+    for (const status of ['shipped', 'in_transit', 'delivered', 'in_transit', 'shipped']) await addEvent(server, donation, status);
+    expect(statusesOf(await read())).toEqual(['shipped', 'in_transit', 'delivered']);
+  });
+
   test('an older event fills in the timeline, without moving the parcel back or pushing', async () => {
     const { donor, donation, pushes } = await paidGift(server);
     await addEvent(server, donation, 'delivered', { occurredAt: hoursAgo(server, 1) });
@@ -239,7 +245,7 @@ describe('an event that has no paid donation', () => {
           ? await donate(donor, gift)
           : await donor.call(cancelOwnDonation, { params: { id: paid.id } });
       const notifications = await notificationsOf(donor);
-      for (const _ of [1, 2]) {
+      for (let times = 0; times < 2; times++) {
         const reply = await addEvent(server, donation, 'shipped', { carrierTrackingNo: trackingNo(4) });
         expect(reply).toMatchObject({ eventOutcome: 'set_aside', state: donation.state, timeline: [] });
       }

@@ -61,7 +61,7 @@ test("an export takes one supplier's due parcels, marks them preparing, and leav
 });
 
 test('two exports at once hand each parcel over once', async () => {
-  for (const _ of [1, 2, 3]) await paidGift(server, { supplier: '同時' });
+  for (let count = 0; count < 3; count++) await paidGift(server, { supplier: '同時' });
   const replies = await Promise.all(
     [1, 2].map(() => server.operator.send(createParcelExport, { body: { supplier: '同時' } })),
   );

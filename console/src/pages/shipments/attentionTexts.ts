@@ -43,8 +43,8 @@ export const useAttentionTexts = defineTexts('shipmentAttention', {
     en: 'A replacement joins “To prepare”, and the donor is told.',
   },
   noResendEffect: {
-    ja: '寄付者には、再送しないことをお知らせします。',
-    en: 'The donor is told that no replacement is coming.',
+    ja: '再送は行わず、確認が終わったことを寄付者にお知らせします。',
+    en: 'No replacement is sent, and the donor is told that you have looked into it.',
   },
   declineEffect: {
     ja: '寄付者には、予定どおりお届けすることをお知らせします。',

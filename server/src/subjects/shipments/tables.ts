@@ -10,14 +10,13 @@ import {
   type ParcelPreferences,
   type ParcelStatus,
 } from '@hometown-tax/contract';
-import { sql } from 'drizzle-orm';
+import { sql, type NotNull } from 'drizzle-orm';
 import {
   boolean,
   date,
   index,
   integer,
-  pgTable,
-  smallint,
+  pgTable, type PgUUIDBuilderInitial, smallint,
   text,
   uniqueIndex,
   uuid,
@@ -26,7 +25,7 @@ import { bytes, instantColumn, primaryId, sealed } from '../../platform/database
 import { donorId } from '../accounts/tables';
 import { donations } from '../donations/tables';
 
-const donationId = () =>
+const donationId = (): NotNull<PgUUIDBuilderInitial<'donation_id'>> =>
   uuid('donation_id')
     .notNull()
     .references(() => donations.id);

@@ -6,6 +6,7 @@ import type { Services } from '../../platform/services';
 import { notify } from '../../subjects/notifications/notify';
 import { settleAttention } from '../../subjects/shipments/attention';
 import type { ParcelRecord } from '../../subjects/shipments/parcelRecords';
+import { isFinal } from '../../subjects/shipments/rules/journey';
 import { attentionItems, parcels, type AttentionRow, type ParcelRow } from '../../subjects/shipments/tables';
 import { cancelDonation } from '../donating/cancelDonation';
 import { deskMessages, type Message } from './messages';
@@ -22,8 +23,10 @@ function effectOf(
   parcel: ParcelRecord,
 ): { change: Partial<ParcelRow>; message: Message } | undefined {
   if (kind === 'returned') return { change: { endedAs: 'not_resent' }, message: deskMessages.notResent };
-  if (kind === 'problem_report')
-    return { change: { problemReported: false }, message: deskMessages.reportClosed };
+  if (kind === 'problem_report') {
+    const message = isFinal(parcel.status) ? deskMessages.reportClosed : deskMessages.reportClosedWhileComing;
+    return { change: { problemReported: false }, message };
+  }
   if (kind !== 'change_request') return undefined;
   if (settlement === 'decline')
     return { change: { requestedPreferences: null }, message: deskMessages.changeDeclined };

@@ -1,5 +1,5 @@
 import type { EventSource } from '@hometown-tax/contract';
-import { isMilestone, type EventFacts } from './journey';
+import { isFinal, isMilestone, type EventFacts } from './journey';
 
 export type Report = Omit<EventFacts, 'occurredAt'> & { occurredAt: Date | null; source: EventSource };
 
@@ -28,7 +28,10 @@ export function isRepeat(
     );
   }
   if (report.source === 'import') return known.some((event) => addsNothingTo(event, report));
-  const happensOnce = isMilestone(report.status) && !['delivered', 'returned'].includes(report.status);
-  const candidates = happensOnce ? standing.events : standing.current ? [standing.current] : [];
+  // Reported as of now, a status is new only if the parcel can have come back to it.
+  const { events, current } = standing;
+  if (!current) return false;
+  const canRecur = isFinal(report.status) || !(isMilestone(report.status) || isFinal(current.status));
+  const candidates = canRecur ? [current] : events;
   return candidates.some((event) => addsNothingTo(event, report));
 }
