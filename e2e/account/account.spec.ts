@@ -1,5 +1,12 @@
-import { createAddress, getAccount, listAddresses, logIn } from '@hometown-tax/contract';
-import { address } from '../privacy/helpers';
+import {
+  createAddress,
+  getAccount,
+  listAddresses,
+  listDeductionTasks,
+  logIn,
+  setDeductionTask,
+} from '@hometown-tax/contract';
+import { address, donateForSlowGift } from '../privacy/helpers';
 import { clientOf, expect, expectAccessible, test } from '../support';
 
 const pressOn = (page) => (name) => page.getByRole('button', { name, exact: true }).click();
@@ -65,6 +72,26 @@ test('the profile takes a display name alone, and starts the donor’s details f
   await expect
     .poll(async () => (await donor.call(getAccount)).donor)
     .toMatchObject({ name: '山田 花子', address: { line1: '千代田1-1' } });
+});
+
+test('a donor who moves is told which municipalities hold their old address', async ({
+  openApp,
+  donor,
+  operator,
+}) => {
+  await donateForSlowGift(donor, operator, '新米');
+  const { items } = await donor.call(listDeductionTasks, { query: {} });
+  await donor.call(setDeductionTask, {
+    body: { id: items.find(({ kind }) => kind === 'form_sent').id, done: true },
+  });
+
+  const page = await openApp({ donor, path: 'profile' });
+  await page.getByLabel('Town and street number').fill('丸の内2-2');
+  await pressOn(page)('Save');
+  await expect(page.getByText('Tell these municipalities of your move')).toBeVisible();
+  await expectAccessible(page);
+  await pressOn(page)('Done');
+  await expect(page.getByRole('tab', { name: 'Account' })).toBeVisible();
 });
 
 test('a donor signs another device out, changes their password, and signs out everywhere', async ({

@@ -1,4 +1,4 @@
-import { formatDueDates, type Parcel } from '@hometown-tax/contract';
+import type { Parcel } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -21,12 +21,9 @@ interface ParcelCardProps {
 
 function Summary({ parcel, open, named }: { parcel: Parcel; open: boolean; named: boolean }): ReactElement {
   const { t } = useTranslation('shipments');
-  const { language } = useFormat();
   const { name, when } = useParcelWords(parcel);
-  // An open card's timeline says what has happened, so its head says what is expected.
-  const showsWindow =
-    open && !parcel.endedAs && !parcel.shipsOn && !['delivered', 'returned'].includes(parcel.status);
-  const line = showsWindow ? t('parcel.due', { dates: formatDueDates(parcel, language) }) : when;
+  // An open card gives the hold a banner of its own.
+  const line = open && parcel.holdUntil ? '' : when;
   return (
     <View className="flex-1 gap-1.5">
       {named && <Text bold>{name || t('parcel.firstSending')}</Text>}

@@ -75,7 +75,8 @@ describe('recording', () => {
 
   test('an undated event that is sent again after delivery counts once', async () => {
     const { donation, read } = await paidGift(server);
-    for (const status of ['shipped', 'in_transit', 'delivered', 'in_transit', 'shipped']) await addEvent(server, donation, status);
+    for (const status of ['shipped', 'in_transit', 'delivered', 'in_transit', 'shipped'])
+      await addEvent(server, donation, status);
     expect(statusesOf(await read())).toEqual(['shipped', 'in_transit', 'delivered']);
   });
 

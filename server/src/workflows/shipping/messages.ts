@@ -161,7 +161,10 @@ export const deskMessages = {
   },
   reportClosedWhileComing: {
     title: { ja: 'ご連絡いただいた内容を確認しました', en: 'We have looked into your report' },
-    body: { ja: '返礼品のお届けまで、もうしばらくお待ちください。', en: 'Your gift is still coming. Please wait a little longer.' },
+    body: {
+      ja: '返礼品のお届けまで、もうしばらくお待ちください。',
+      en: 'Your gift is still coming. Please wait a little longer.',
+    },
   },
   reportClosed: {
     title: { ja: 'ご連絡いただいた内容を確認しました', en: 'We have looked into your report' },

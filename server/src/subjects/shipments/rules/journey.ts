@@ -49,8 +49,7 @@ const phases: Record<ParcelStatus, number> = {
 
 export const hasShipped = (status: ParcelStatus): boolean => phases[status] >= phases.shipped;
 export const isFinal = (status: ParcelStatus): boolean => phases[status] === phases.delivered;
-export const isWithCarrier = (status: ParcelStatus): boolean =>
-  hasShipped(status) && !isFinal(status);
+export const isWithCarrier = (status: ParcelStatus): boolean => hasShipped(status) && !isFinal(status);
 
 /** These happen once, so a second report of one, at whatever time, is the same news. */
 export const isMilestone = (status: ShipmentStatus): boolean => phases[status] !== phases.in_transit;
