@@ -8,7 +8,8 @@ import { type Choices, type Counted, type Standing, standingOf } from './standin
 export type KeyedDonor = Pick<Donor, 'id' | 'key'>;
 
 export const userIdValue = sql`${sql.placeholder('userId')}::uuid`;
-export const yearValue = sql`${sql.placeholder('year')}::smallint`;
+export const donationIdValue = sql`${sql.placeholder('donationId')}::uuid`;
+const yearValue = sql`${sql.placeholder('year')}::smallint`;
 
 export const stateIn = (states: readonly string[]): SQL => sql.raw(`state in ('${states.join("', '")}')`);
 

@@ -15,7 +15,7 @@ import { found } from '../../platform/problems';
 import { lockDonor } from '../accounts/donors';
 import { daysUntil, deadlineOf, hasPassed } from './calendar';
 import { readClaims, recipientsOf } from './claims';
-import { type KeyedDonor, readLedger, standingIn, stateIn, userIdValue } from './ledger';
+import { donationIdValue, type KeyedDonor, readLedger, standingIn, stateIn, userIdValue } from './ledger';
 import { findPlan, inputsOf, savePlan } from './plans';
 import { standingOf, type Ticks } from './standing';
 import { obstaclesToOneStop, targetOf, taskOf, tasksOf, type TaskTarget } from './taskRules';
@@ -64,8 +64,6 @@ export async function readChecklist(
     donations,
   };
 }
-
-const donationIdValue = sql`${sql.placeholder('donationId')}::uuid`;
 
 // Ticking again keeps the first time, since the right side of || wins.
 const writeTick = rawStatement<{ ticks: Ticks }>(sql`

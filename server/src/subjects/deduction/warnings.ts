@@ -1,6 +1,7 @@
 import {
   CONFIRMATION_NEEDED,
   japanYear,
+  paidStates,
   type PaymentWarning,
   previewPaymentWarnings,
 } from '@hometown-tax/contract';
@@ -9,7 +10,15 @@ import { type Db, rawStatement } from '../../platform/database';
 import { handle } from '../../platform/http';
 import { found, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
-import { choicesIn, type KeyedDonor, type LedgerRow, ownLedger, userIdValue } from './ledger';
+import {
+  choicesIn,
+  donationIdValue,
+  type KeyedDonor,
+  type LedgerRow,
+  ownLedger,
+  stateIn,
+  userIdValue,
+} from './ledger';
 import { isConfirmed, type Payment, warningsFor } from './warningRules';
 
 interface Intended {
@@ -25,14 +34,19 @@ const confirmationNeeded = problem(409, CONFIRMATION_NEEDED, {
 });
 
 // Only an unpaid donation has a slot, so that condition leads to the small index of unpaid donations.
-const selectOutlook = rawStatement<LedgerRow & { municipalityId: string; inProgress: Payment[] }>(sql`
+const selectOutlook = rawStatement<
+  LedgerRow & { municipalityId: string; inProgress: Payment[]; alreadyPaid: boolean }
+>(sql`
   select ledger.*, municipalities.id as "municipalityId",
     (
       select coalesce(json_agg(json_build_object('municipalityId', municipality_id, 'amount', amount)), '[]')
       from donations
       where user_id = ${userIdValue} and unpaid_slot is not null and state = 'pending_payment'
-        and id is distinct from ${sql.placeholder('donationId')}::uuid
-    ) as "inProgress"
+        and id is distinct from ${donationIdValue}
+    ) as "inProgress",
+    exists (
+      select from donations where id = ${donationIdValue} and user_id = ${userIdValue} and ${stateIn(paidStates)}
+    ) as "alreadyPaid"
   from (${ownLedger}) ledger, municipalities
   where municipalities.code = ${sql.placeholder('municipalityCode')}::text`);
 
@@ -45,6 +59,8 @@ async function paymentWarnings(
   const now = clock.now();
   const values = { userId: donor.id, year: japanYear(now), donationId: id ?? null, municipalityCode };
   const row = found((await selectOutlook(db, values))[0], 'municipalityCode');
+  // A retry after a lost reply must not count the donation on top of itself.
+  if (row.alreadyPaid) return [];
   const payment = { amount, municipalityId: row.municipalityId };
   return warningsFor(
     { paid: row.donations, inProgress: row.inProgress, payment, choices: choicesIn(row, donor.key) },
