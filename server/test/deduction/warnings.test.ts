@@ -5,7 +5,7 @@ import { CARDS, donate, donateAndPay, pay } from '../support/donations';
 import { useServer } from '../support/server';
 import { dashboardOf, giveElsewhere, giveToMunicipalities, payConfirming, plan } from './helpers';
 
-const server = useServer();
+const server = useServer({ env: { RATE_LIMITS: 'off' } });
 const overBy = (excess, more = {}) => [
   { kind: 'over_limit', fiscalYear: 2027, limit: 15_000, excess, inProgress: 0, ...more },
 ];

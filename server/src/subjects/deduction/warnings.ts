@@ -33,7 +33,6 @@ const confirmationNeeded = problem(409, CONFIRMATION_NEEDED, {
   en: 'Before paying, please confirm what this donation means for your deduction.',
 });
 
-// Only an unpaid donation has a slot, so that condition leads to the small index of unpaid donations.
 const selectOutlook = rawStatement<
   LedgerRow & { municipalityId: string; inProgress: Payment[]; alreadyPaid: boolean }
 >(sql`
@@ -41,7 +40,7 @@ const selectOutlook = rawStatement<
     (
       select coalesce(json_agg(json_build_object('municipalityId', municipality_id, 'amount', amount)), '[]')
       from donations
-      where user_id = ${userIdValue} and unpaid_slot is not null and state = 'pending_payment'
+      where user_id = ${userIdValue} and state = 'pending_payment'
         and id is distinct from ${donationIdValue}
     ) as "inProgress",
     exists (
