@@ -70,8 +70,10 @@ export function replayOf<Reply>(
   return record?.reply ? (donor.key.open(record.reply) as Reply) : undefined;
 }
 
+// It does not wait for the disk: the outcome is safe already, and a reply lost in a crash is worked out again.
 const writeReply = rawStatement(sql`
   update idempotency_records set reply = ${value('reply')}
+  from set_config('synchronous_commit', 'off', true)
   where user_id = ${value('userId')} and key_hash = ${value('keyHash')} and reply is null`);
 
 export async function storeReply(
