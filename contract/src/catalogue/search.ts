@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, listOf, pageQuery, paragraph, prefecture, rule, timestamp, wholeNumber } from '../core';
-import { category, giftSummary, MAX_GIFT_AMOUNT } from './gifts';
+import { category, giftSummary } from './gifts';
 import { municipalityCode } from './municipalities';
 
 export const MAX_KEYWORD_LENGTH = 100;
@@ -10,7 +10,7 @@ export const RANKING_SIZE = 100;
 export const giftSorts = ['ranking', 'rating', 'reviews', 'amount', 'amount_desc'] as const;
 export type GiftSort = (typeof giftSorts)[number];
 
-const amountBound = wholeNumber(0, MAX_GIFT_AMOUNT).optional();
+const amountBound = wholeNumber(0, Number.MAX_SAFE_INTEGER).optional();
 
 const rangeInOrder = rule<{ minAmount?: number; maxAmount?: number }>(
   ({ minAmount = 0, maxAmount = Infinity }) => minAmount <= maxAmount,

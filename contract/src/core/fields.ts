@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { rule } from './issues';
 
-export const id = z.guid();
+export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
 
 // PostgreSQL cannot store NUL or half a surrogate pair, and no form can produce the other controls.

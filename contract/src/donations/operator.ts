@@ -7,6 +7,7 @@ import {
   endpoint,
   id,
   idParams,
+  line,
   listOf,
   pageQuery,
   rule,
@@ -17,10 +18,7 @@ import { donationSummary, operatorDonation } from './donation';
 import { donationState } from './states';
 
 /** Takes a receipt number as read over the phone or pasted: any case or width, with spaces or hyphens. */
-const typedReceiptNo = z
-  .string()
-  .max(40)
-  .overwrite((typed) => bareDigits(typed).toUpperCase());
+const typedReceiptNo = line(0, 40).overwrite((typed) => bareDigits(typed).toUpperCase());
 
 export const operatorListDonations = endpoint({
   method: 'GET',

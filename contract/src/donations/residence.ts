@@ -10,7 +10,13 @@ const folded = (place: string): string =>
   place
     .normalize('NFKC')
     .replace(/\s/g, '')
-    .replace(/[ヶがガ]/g, 'ケ');
+    .replace(/[ヶがガ]/g, 'ケ')
+    // Japan Post keeps the old characters in these two towns' names.
+    .replace('檮原', '梼原')
+    .replace('須惠', '須恵');
+
+const county = /^.{1,4}?郡/;
+const island = /^[^市区町村]{1,4}?島/;
 
 /**
  * Whether an address lies in a municipality. People write a town after its county or island
@@ -22,6 +28,8 @@ export function livesIn(address: PostalAddress, municipality: { prefecture: stri
   if (municipality.name === municipality.prefecture) return true;
   const place = folded(address.city + address.line1).replace(new RegExp(`^${address.prefecture}`), '');
   const name = folded(municipality.name);
-  const afterCounty = place.replace(/^[^区町]{1,5}?[郡島]/, '');
-  return place.startsWith(name) || (/[町村]$/.test(name) && afterCounty.startsWith(name));
+  const prefixes = /[町村]$/.test(name) ? [county, island] : [];
+  return [place, ...prefixes.map((prefix) => place.replace(prefix, ''))].some((rest) =>
+    rest.startsWith(name),
+  );
 }

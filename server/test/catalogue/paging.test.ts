@@ -112,6 +112,15 @@ test('with no filter, the ranking holds every listed gift once', async () => {
   expect(await idsOf({})).toEqual(expectedIds({ sort: 'ranking' }));
 }, 120_000);
 
+test.each(['ranking', 'amount', 'amount_desc'])(
+  'by %s, a bound above any gift is a filter like another',
+  async (sort) => {
+    const countOf = async (range) => (await allPages(server, listGifts, { sort, ...range })).length;
+    expect(await countOf({ minAmount: 9_999_999_999 })).toBe(0);
+    expect(await countOf({ maxAmount: 9_999_999_999 })).toBe(await countOf({}));
+  },
+);
+
 test('gifts that arrive between two pages cause no repeat and no gap', async () => {
   const query = { category: 'rice', sort: 'amount' };
   const first = await server.guest.call(listGifts, { query });

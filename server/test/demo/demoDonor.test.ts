@@ -1,4 +1,10 @@
-import { getDashboard, listDonations, logIn } from '@hometown-tax/contract';
+import {
+  getDashboard,
+  listDonations,
+  listFavourites,
+  listNotifications,
+  logIn,
+} from '@hometown-tax/contract';
 import { expect, test } from 'vitest';
 import { DEMO_DONOR } from '../../src/subjects/accounts/demoAccount';
 import { demoStory } from '../../src/workflows/demo/story';
@@ -6,8 +12,11 @@ import { useServer } from '../support/server';
 
 const server = useServer({ env: { DEMO_CATALOGUE: 'on' } });
 
+const signIn = async () =>
+  server.withToken((await server.guest.call(logIn, { body: DEMO_DONOR })).accessToken);
+
 test('the demo donor has a saved limit, and donations this year and last', async () => {
-  const donor = server.withToken((await server.guest.call(logIn, { body: DEMO_DONOR })).accessToken);
+  const donor = await signIn();
   const { items } = await donor.call(listDonations);
   const thisYear = Math.max(...items.map(({ fiscalYear }) => fiscalYear));
   expect(items.map(({ state, fiscalYear }) => [state, fiscalYear - thisYear])).toEqual([
@@ -24,6 +33,15 @@ test('the demo donor has a saved limit, and donations this year and last', async
     limit: 57_000,
     balance: 57_000 - donated,
   });
+});
+
+test("the demo donor has favourites, has reviewed last year's gifts and has read all but the latest news", async () => {
+  const donor = await signIn();
+  expect((await donor.call(listFavourites)).items).toHaveLength(4);
+  expect((await donor.call(getDashboard)).todos.review).toBe(1);
+  const { items } = await donor.call(listNotifications);
+  expect(items.slice(0, 4).map(({ readAt }) => readAt === null)).toEqual([true, true, true, false]);
+  expect(items.filter(({ readAt }) => readAt === null)).toHaveLength(3);
 });
 
 test.each(['2027-01-01T00:05:00+09:00', '2027-12-31T23:55:00+09:00'])(

@@ -5,6 +5,7 @@ import {
   createDonation,
   deleteAddress,
   getDonation,
+  getParcel,
   listDonations,
   payDonation,
   setDonorIdentity,
@@ -186,4 +187,11 @@ describe('the list', () => {
     expect(await idsOf({ municipalityCode: '452025', year: 2027 })).toEqual([refused.id]);
     expect(await idsOf({ year: 2026 })).toEqual([]);
   });
+});
+
+it('takes ids in capitals, as some platforms write them', async () => {
+  const [donor, gift] = [await server.donor(), await createGift(server)];
+  const paid = await donateAndPay(donor, gift, { giftId: gift.id.toUpperCase() });
+  const [{ id }] = paid.parcels;
+  expect((await donor.call(getParcel, { params: { id: id.toUpperCase() } })).id).toBe(id);
 });

@@ -1,6 +1,7 @@
 import {
   exportDonorReport,
   listAuditLog,
+  listNotifications,
   listUnmatchedCharges,
   operatorCancelDonation,
   operatorListDonations,
@@ -90,4 +91,22 @@ it('refunds a charge that the database has lost, and no other', async () => {
     ['paid'],
     [],
   ]);
+});
+
+it('tells the donor once when an operator cancels, and promises a refund only for what was paid', async () => {
+  const [donor, gift] = [await server.donor(), await createGift(server)];
+  const [paid, unpaid] = [await donateAndPay(donor, gift), await donate(donor, gift)];
+  for (const donation of [paid, paid, unpaid])
+    await server.operator.call(operatorCancelDonation, about(donation));
+
+  const { items } = await donor.call(listNotifications);
+  const bodiesOf = ({ id }) => items.filter(({ refId }) => refId === id).map(({ body }) => body);
+  expect(bodiesOf(paid)).toEqual([expect.stringContaining('refunded')]);
+  expect(bodiesOf(unpaid)).toEqual(['There is nothing to pay.']);
+});
+
+it('refuses a receipt number that holds a control character', async () => {
+  expect(
+    await server.operator.refusal(operatorListDonations, { query: { receiptNo: 'F1\0' } }),
+  ).toMatchObject({ status: 400, field: 'receiptNo' });
 });

@@ -98,7 +98,7 @@ export async function saveGifts(
 
   const now = services.clock.now();
   const placed = entries.map((entry) => {
-    const before = entry.id === undefined ? undefined : found(storedById.get(entry.id.toLowerCase()));
+    const before = entry.id === undefined ? undefined : found(storedById.get(entry.id));
     const municipality = placeByCodeOrId.get(entry.municipalityCode ?? before?.municipalityId ?? '');
     if (!municipality) throw unknownMunicipality({ field: 'municipalityCode' });
     const gift = before

@@ -1,12 +1,12 @@
 import {
   formatYen,
-  livesIn,
   ownMunicipalityReason,
   type NewDonation,
   type PostalAddress,
 } from '@hometown-tax/contract';
 import { type Problem, problem } from '../../platform/problems';
 import type { GiftRow, MunicipalityRow } from '../catalogue/tables';
+import { isResident } from './residence';
 
 /** Unpaid donations hold stock, so one donor may have only so many. */
 export const MAX_UNPAID_DONATIONS = 20;
@@ -54,7 +54,7 @@ export function checkApplication({
   registeredAddress,
 }: Application): void {
   if (!gift.active || municipality.suspended) throw giftClosed({ field: 'giftId' });
-  if (livesIn(registeredAddress, municipality)) throw ownMunicipality({ field: 'giftId' });
+  if (isResident(registeredAddress, municipality)) throw ownMunicipality({ field: 'giftId' });
   if (gift.stock === 0) throw soldOut({ field: 'giftId' });
   if (gift.stock !== null && gift.stock < order.quantity) throw tooFewLeft(gift.stock);
   if (order.expectedAmount !== undefined && order.expectedAmount !== amount) throw amountChanged(amount);

@@ -76,7 +76,7 @@ export const operatorRoutes: Route[] = [
 
   handle(removeOperator, ({ services, operator, params }) =>
     services.transaction(async (tx) => {
-      if (params.id.toLowerCase() === operator.id) throw ownAccount();
+      if (params.id === operator.id) throw ownAccount();
       // Two operators removing each other at once must not leave none.
       const all = await tx.select({ id: operators.id }).from(operators).orderBy(operators.id).for('update');
       if (!all.some(({ id }) => id === operator.id)) throw unauthenticated();

@@ -5,6 +5,8 @@ import type { Services } from '../../platform/services';
 import { reversePoints } from '../../subjects/campaigns/points';
 import { countSale } from '../../subjects/catalogue/sales';
 import { lockDonation, moveDonation, returnStock } from '../../subjects/donations/records';
+import type { DonationRow } from '../../subjects/donations/tables';
+import { notify, type Notice } from '../../subjects/notifications/notify';
 import { undoPayment } from '../../subjects/payments/refunds';
 import { cancelParcels } from '../../subjects/shipments/cancel';
 
@@ -19,6 +21,22 @@ interface Cancellation {
 const donorErased = problem(409, 'donor_erased', {
   ja: '寄付者のデータは削除済みのため、返金できません。',
   en: "The donor's data has been erased, so there is no card to refund.",
+});
+
+const cancelledByOperator = ({ id, giftTitle, paidAt }: DonationRow, userId: string): Notice => ({
+  userId,
+  type: 'shipment',
+  refId: id,
+  dedupeKey: `cancelled:${id}`,
+  about: giftTitle,
+  tone: 'urgent',
+  title: { ja: '運営事務局が寄付をキャンセルしました', en: 'We have cancelled your donation' },
+  body: paidAt
+    ? {
+        ja: 'お支払いに使われたカードへ返金します。この寄付は控除の対象になりません。',
+        en: 'The card you paid with will be refunded. This donation no longer counts toward your deduction.',
+      }
+    : { ja: 'お支払いは発生しません。', en: 'There is nothing to pay.' },
 });
 
 /** Takes its own locks, and is safe to repeat. Only `cancelled` changes the donation. */
@@ -41,6 +59,7 @@ export async function cancelDonation(
   await moveDonation(tx, donation, 'cancelled', { cancelledAt: services.clock.now(), cancelReason: reason });
   await undoPayment(services, tx, donationId);
   if (paidAt) await reversePoints(services, tx, donationId);
+  if (reason === 'operator') await notify(services, tx, [cancelledByOperator(donation, userId)]);
   await returnStock(tx, donation);
   if (paidAt) await countSale(tx, { giftId, paidAt, change: -1 });
   return 'cancelled';
