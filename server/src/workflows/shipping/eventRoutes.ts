@@ -39,7 +39,7 @@ const updateMany = handle(updateParcels, async ({ services, body: { parcelIds, .
   const resultOf = new Map(rows.map(({ parcel }, index) => [parcel, results[index]]));
 
   const errors = [...new Set(parcelIds)].flatMap((parcelId) => {
-    const problem = problemIn(resultOf.get(parcelId.toLowerCase()) ?? notFound());
+    const problem = problemIn(resultOf.get(parcelId) ?? notFound());
     return problem ? [{ parcelId, message: problem.wording[language] }] : [];
   });
   return {

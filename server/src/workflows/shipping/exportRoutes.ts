@@ -5,13 +5,13 @@ import {
   downloadParcelExport,
   EXPORT_LEAD_DAYS,
   japanDay,
+  line,
   listExportableSuppliers,
   listParcelExports,
   MAX_EXPORTED_PARCELS,
   PAGE_SIZE,
 } from '@hometown-tax/contract';
 import { and, count, eq, gt, lte, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Tx } from '../../platform/database';
 import { handle } from '../../platform/http';
 import { newestFirst, pageOf, readCursor } from '../../platform/paging';
@@ -33,7 +33,7 @@ const dueByOr = (given: string | undefined, { clock }: Services): string =>
   given ?? addDays(japanDay(clock.now()), EXPORT_LEAD_DAYS);
 
 const listSuppliers = handle(listExportableSuppliers, async ({ services, query }) => {
-  const after = readCursor(query.page, z.string());
+  const after = readCursor(query.page, line(0, 200));
   const rows = await services.db
     .select({
       supplier: parcels.supplier,
