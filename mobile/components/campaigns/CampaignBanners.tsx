@@ -24,7 +24,7 @@ export function CampaignBanners(): ReactElement | null {
           className="active:opacity-70"
         >
           <CampaignFace campaign={campaign}>
-            <View className="max-w-full flex-row items-center gap-1 self-start rounded-pill bg-page px-3 py-1">
+            <View className="mt-1 max-w-full flex-row items-center gap-1 self-start rounded-pill bg-page px-3 py-1">
               {campaign.entry && <Icon name="checkmark-circle" size={16} tone="good-text" />}
               <Text variant="small" bold tone={campaign.entry ? 'good-text' : 'accent'} className="shrink">
                 {t(campaign.entry ? 'entered' : 'openForEntry')}
