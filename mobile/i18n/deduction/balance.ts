@@ -35,8 +35,8 @@ export const balance = translations({
       limit: '控除上限額（目安）',
       review: '上限額を見直す',
       now: '現在の寄付可能額',
-      after: 'この寄付のあとの残り',
-      unknownAfter: '控除上限額を保存すると、この寄付のあとの残り枠がわかります。',
+      after: 'この寄付のあとの寄付可能額',
+      unknownAfter: '控除上限額を保存すると、この寄付のあとの寄付可能額がわかります。',
     },
     todos: {
       title: 'やること',
@@ -79,7 +79,7 @@ export const balance = translations({
     },
     outside: {
       title: '他サイトでの寄付',
-      short: '登録すると残り枠と手続きに反映されます',
+      short: '登録すると寄付可能額と手続きに反映されます',
       why: '上限額と「5自治体まで」の条件は、すべてのサイトの寄付を合計して判定されます。',
       none: '{{year}}年の登録はありません',
       total: '他サイトでの寄付合計',
