@@ -34,7 +34,7 @@ export const common = translations({
     browserSettings: 'ブラウザのサイト設定から変更できます。',
     signIn: 'ログイン',
     signUp: '新規会員登録',
-    signInPrompt: 'ログインすると、寄付の履歴や配送状況、控除の残り枠を確認できます。',
+    signInPrompt: 'ログインすると、寄付の履歴や配送状況、寄付可能額を確認できます。',
     offline: {
       title: 'オフラインです',
       write: 'オフラインです。接続が戻ると操作できます。',

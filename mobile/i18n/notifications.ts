@@ -21,7 +21,7 @@ export const notifications = translations({
       note: '配送状況・期限・運営からのお知らせは、オフにしても「お知らせ」一覧で確認できます。',
       shipment: { label: '返礼品の配送状況', detail: '発送、配達中、ご不在、お届け完了など' },
       deadline: { label: '控除手続きの期限', detail: '手続きが残っているとき、期限の14日前と3日前' },
-      balance: { label: '控除上限額の残り', detail: '残り枠があるとき、12月に1回' },
+      balance: { label: '寄付可能額のお知らせ', detail: '寄付可能額が残っているとき、12月に1回' },
       announcement: { label: '運営からのお知らせ', detail: 'キャンペーンやサービスのご案内' },
     },
   },

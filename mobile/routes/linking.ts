@@ -4,8 +4,9 @@ import type { RouteParams } from './params';
 import { screens, tabs } from './registry';
 import { withoutFragment } from './linkToken';
 
-// In a browser the navigator is given no fragment, and soon drops it.
-if (Platform.OS === 'web') withoutFragment(window.location.href);
+// A browser's navigator is given no fragment, and would leave it in the address bar and the history.
+if (Platform.OS === 'web')
+  window.history.replaceState(window.history.state, '', withoutFragment(window.location.href));
 
 export const linking: LinkingOptions<RouteParams> = {
   prefixes: ['hometowntax://'],
