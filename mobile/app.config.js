@@ -15,7 +15,23 @@ const unusedPermissions = [
   'RECEIVE_BOOT_COMPLETED',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
-];
+  'ACCESS_WIFI_STATE',
+  'READ_APP_BADGE',
+].map((name) => `android.permission.${name}`);
+
+// expo-notifications brings ShortcutBadger, which asks each maker's launcher to draw a count on the icon.
+const launcherPermissions = Object.entries({
+  'com.anddoes.launcher': ['UPDATE_COUNT'],
+  'com.htc.launcher': ['READ_SETTINGS', 'UPDATE_SHORTCUT'],
+  'com.huawei.android.launcher': ['CHANGE_BADGE', 'READ_SETTINGS', 'WRITE_SETTINGS'],
+  'com.majeur.launcher': ['UPDATE_BADGE'],
+  'com.oppo.launcher': ['READ_SETTINGS', 'WRITE_SETTINGS'],
+  'com.sec.android.provider.badge': ['READ', 'WRITE'],
+  'com.sonyericsson.home': ['BROADCAST_BADGE'],
+  'com.sonymobile.home': ['PROVIDER_INSERT_BADGE'],
+  'com.vivo.notification': ['BADGE_ICON'],
+  'me.everything.badger': ['BADGE_COUNT_READ', 'BADGE_COUNT_WRITE'],
+}).flatMap(([owner, names]) => names.map((name) => `${owner}.permission.${name}`));
 
 module.exports = {
   name: 'ふるさと納税',
@@ -33,7 +49,7 @@ module.exports = {
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: image('icon-foreground'), backgroundColor: colors.highlight },
-    blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
+    blockedPermissions: [...unusedPermissions, ...launcherPermissions],
     googleServicesFile: GOOGLE_SERVICES_FILE,
   },
   web: { output: 'single', lang: 'ja', favicon: image('favicon') },

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { bundledFonts } from '@/config/fonts';
+import { forgetEarlierInstall } from '@/services/reinstall';
 import { useAppDispatch } from '@/store/hooks';
 import { watchDevice } from '@/store/offline/connection';
 import { restoreLanguage } from '@/store/session/language';
@@ -20,6 +21,7 @@ export function useStartUp(): boolean {
   useEffect(() => {
     // If the device's storage cannot be read, the app starts as it does for a guest.
     void restoreLanguage()
+      .then(forgetEarlierInstall)
       .then(() => dispatch(restoreSession()))
       .catch(() => undefined)
       .then(() => setRestored(true));

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
 
@@ -34,6 +34,20 @@ if (Platform.OS === 'ios') {
       'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
     });
     expect(JSON.stringify(manifest.application[0].activity)).toContain('"android:scheme":"hometowntax"');
+  });
+
+  test("of the permissions in the libraries' own manifests, only the network's and notifications are kept", () => {
+    const asked = Object.keys(require('../../package.json').dependencies)
+      .map((name) => join(project, '../node_modules', name, 'android/src/main/AndroidManifest.xml'))
+      .filter(existsSync)
+      .flatMap((path) => [
+        ...readFileSync(path, 'utf8').matchAll(/<uses-permission[^>]*?android:name="([^"]+)"/g),
+      ])
+      .map(([, name]) => name);
+    const kept = new Set(asked.filter((name) => !config.android.blockedPermissions.includes(name)));
+    expect([...kept].sort()).toEqual(
+      ['ACCESS_NETWORK_STATE', 'INTERNET', 'POST_NOTIFICATIONS'].map((name) => `android.permission.${name}`),
+    );
   });
 }
 

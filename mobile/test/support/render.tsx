@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Providers } from '@/app/Providers';
 import { useStartUp } from '@/app/useStartUp';
 import { appNavigator } from '@/routes/navigation';
+import { installMarker } from '@/services/reinstall';
 import { createStore, type AppStore } from '@/store';
 import { api } from '@/store/api/api';
 import { keychain } from './phone';
@@ -13,6 +14,8 @@ import { donor } from './server';
 interface Visit {
   signedIn?: boolean;
   language?: 'ja' | 'en';
+  /** The app's files are gone, and the Keychain is as it was. */
+  reinstalled?: boolean;
 }
 
 const Stack = createStackNavigator();
@@ -22,7 +25,9 @@ function Started({ children }: { children: ReactElement }) {
   return useStartUp() ? children : null;
 }
 
-async function start(navigator: ReactElement, { signedIn, language = 'en' }: Visit) {
+async function start(navigator: ReactElement, { signedIn, language = 'en', reinstalled }: Visit) {
+  installMarker().create({ intermediates: true, overwrite: true });
+  if (reinstalled) installMarker().delete();
   keychain.set('language', language);
   if (signedIn)
     keychain.set(

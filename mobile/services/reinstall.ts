@@ -1,0 +1,13 @@
+import { File, Paths } from 'expo-file-system';
+import { credentials } from './credentials';
+
+/** Removed with the app, which iOS's Keychain items are not. */
+export const installMarker = (): File => new File(Paths.document, 'installed');
+
+/** A new install starts signed out, whoever used the one before. */
+export async function forgetEarlierInstall(): Promise<void> {
+  const marker = installMarker();
+  if (marker.exists) return;
+  await credentials.clear();
+  marker.create();
+}
