@@ -62,7 +62,12 @@ export function CsvImportPanel({
             <Button disabled={work === 'applying'} onClick={() => choose()}>
               {common('cancel')}
             </Button>
-            <Button tone="main" disabled={report.applied === 0} busy={work === 'applying'} onClick={apply}>
+            <Button
+              tone="main"
+              disabled={report.applied + report.errors.length === 0}
+              busy={work === 'applying'}
+              onClick={apply}
+            >
               {t('apply', { count: report.applied })}
             </Button>
           </div>
