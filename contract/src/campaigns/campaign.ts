@@ -18,14 +18,13 @@ export const MAX_POINTS = 10_000_000;
 /** 1400 reads as `14%`, and 250 as `2.5%`. */
 export const formatRate = (rateBp: number): string => `${rateBp / 100}%`;
 
-export const campaignEntry = z.object({
+const campaignEntry = z.object({
   id,
   campaignId: id,
   enteredAt: timestamp,
   /** How much of the campaign's cap this donor has used. */
   earnedPoints: z.int(),
 });
-export type CampaignEntry = z.output<typeof campaignEntry>;
 
 const campaignTerms = z.object({
   id,

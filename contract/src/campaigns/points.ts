@@ -16,7 +16,7 @@ export const formatPoints = (points: number): string =>
 /** `+2,800` or `−2,800`. */
 export const formatPointChange = (delta: number): string => `${delta > 0 ? '+' : ''}${formatPoints(delta)}`;
 
-export const pointLedgerRow = z.object({
+const pointLedgerRow = z.object({
   id,
   delta: z.int(),
   reason: z.enum(pointReasons),
@@ -31,7 +31,6 @@ export const ledgerRowKind = ({ reason, delta }: PointLedgerRow): PointReason | 
   reason === 'campaign' && delta < 0 ? 'reversed' : reason;
 
 const pointLedger = listOf(pointLedgerRow).extend({ balance: z.int() });
-export type PointLedger = z.output<typeof pointLedger>;
 
 export const listPoints = endpoint({
   method: 'GET',

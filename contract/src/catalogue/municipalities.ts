@@ -51,7 +51,7 @@ export const municipalityLabel = (
 
 export const GIFT_COUNT_CAP = 100;
 
-export const listedMunicipality = municipality.extend({
+const listedMunicipality = municipality.extend({
   /** Counting stops at `GIFT_COUNT_CAP`. */
   giftCount: z.int(),
 });

@@ -7,7 +7,7 @@ import { donationYear } from './years';
 export const ONE_STOP_MAX_MUNICIPALITIES = 5;
 
 export const deductionRoutes = ['one_stop', 'tax_return'] as const;
-export const deductionRoute = z.enum(deductionRoutes);
+const deductionRoute = z.enum(deductionRoutes);
 export type DeductionRoute = z.output<typeof deductionRoute>;
 
 export const routeFields = {

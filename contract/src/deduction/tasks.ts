@@ -4,7 +4,7 @@ import { endpoint, id, listOf, timestamp } from '../core';
 import { routeFields } from './plans';
 import { donationYearQuery } from './years';
 
-export const deductionTaskKinds = [
+const deductionTaskKinds = [
   'request_form',
   'form_sent',
   'id_docs_sent',

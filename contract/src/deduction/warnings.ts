@@ -5,7 +5,7 @@ import { endpoint, id, wholeNumber } from '../core';
 const fiscalYear = z.int();
 
 /** What a donor must confirm before a payment goes ahead. `fiscalYear` is the year it would count for now. */
-export const paymentWarning = z.discriminatedUnion('kind', [
+const paymentWarning = z.discriminatedUnion('kind', [
   /** `excess` counts `inProgress`: the donor's other payments that have not settled yet. */
   z.object({
     kind: z.literal('over_limit'),

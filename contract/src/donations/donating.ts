@@ -52,7 +52,7 @@ export const getDonation = endpoint({
   reply: donation,
 });
 
-export const paymentRequest = z
+const paymentRequest = z
   .object({
     card: cardFields.optional(),
     token: cardToken.optional(),

@@ -22,7 +22,7 @@ export const getAnnouncement = endpoint({
   reply: announcement,
 });
 
-export const announcementFields = z.object({ title: line(1, 80), body: paragraph(1, 4000) });
+const announcementFields = z.object({ title: line(1, 80), body: paragraph(1, 4000) });
 
 export const publishAnnouncement = endpoint({
   method: 'POST',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, id, listOf, pageQuery, timestamp } from '../core';
 
 export const notificationTypes = ['shipment', 'announcement', 'deadline', 'balance'] as const;
-export const notificationType = z.enum(notificationTypes);
+const notificationType = z.enum(notificationTypes);
 export type NotificationType = z.output<typeof notificationType>;
 
 /** How news is marked in the list: `urgent` asks the donor to act. */

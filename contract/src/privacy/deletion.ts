@@ -12,7 +12,7 @@ export const BACKUP_RETENTION_DAYS = 7;
 export const DELETE_ACCOUNT_PATH = 'delete-account';
 export const UNDO_DELETION_PATH = 'undo-deletion';
 
-export const giftAtRisk = z.object({
+const giftAtRisk = z.object({
   donationId: id,
   giftTitle: z.string(),
   municipalityName: z.string(),
@@ -27,7 +27,7 @@ export type GiftAtRisk = z.output<typeof giftAtRisk>;
 const deletionDates = z.object({ undoUntil: timestamp, eraseBy: timestamp });
 export type DeletionDates = z.output<typeof deletionDates>;
 
-export const deletionPreview = deletionDates.extend({
+const deletionPreview = deletionDates.extend({
   points: z.int(),
   unpaidDonations: z.int(),
   openTaxSteps: z.int(),
@@ -84,7 +84,7 @@ export const downloadAccountData = endpoint({
   reply: z.looseObject({ exportedAt: timestamp }),
 });
 
-export const pendingDeletion = deletionDates.extend({
+const pendingDeletion = deletionDates.extend({
   id,
   requestedAt: timestamp,
   /** `late`: erasure was due and has not happened. */

@@ -49,14 +49,14 @@ export const ownReview = reviewContent.extend({ donationId: id, hidden: z.boolea
 export type OwnReview = z.output<typeof ownReview>;
 
 /** A review as everyone sees it. Only its author is given the `donationId`. */
-export const giftReview = reviewContent.extend({
+const giftReview = reviewContent.extend({
   authorName: z.string(),
   demo: z.boolean(),
   donationId: id.nullable(),
 });
 export type GiftReview = z.output<typeof giftReview>;
 
-export const reviewSummary = z.object({
+const reviewSummary = z.object({
   ratingAvg: z.number(),
   reviewCount: z.int(),
   /** How many gave one star, two stars, and so on to five. */
@@ -111,7 +111,7 @@ export const deleteReview = endpoint({
   reply: emptyReply,
 });
 
-export const moderatedReview = reviewContent.extend({
+const moderatedReview = reviewContent.extend({
   giftTitle: z.string(),
   demo: z.boolean(),
   hidden: z.boolean(),

@@ -9,7 +9,7 @@ export const MAX_AWAY_PERIODS = 5;
 export const deliveryList = z.enum(['on_the_way', 'arrived']);
 export type DeliveryList = z.output<typeof deliveryList>;
 
-export const listedDelivery = parcelSummary.extend({
+const listedDelivery = parcelSummary.extend({
   giftTitle: z.string(),
   giftImage: z.string().nullable(),
   municipality: z.object({ name: z.string(), nameEn: z.string(), prefecture }),

@@ -26,7 +26,7 @@ const deskFacts = {
   carrierTrackingNo: z.string().nullable(),
   withSupplier: z.boolean(),
 };
-export const deskParcel = parcelSummary.extend(deskFacts);
+const deskParcel = parcelSummary.extend(deskFacts);
 export type DeskParcel = z.output<typeof deskParcel>;
 
 export const countShipmentQueues = endpoint({
@@ -46,7 +46,7 @@ export const listDeskParcels = endpoint({
   reply: listOf(deskParcel),
 });
 
-export const recordedEvent = z.object({
+const recordedEvent = z.object({
   id,
   status: shipmentStatus,
   occurredAt: timestamp,
@@ -60,7 +60,7 @@ export const recordedEvent = z.object({
 });
 export type RecordedEvent = z.output<typeof recordedEvent>;
 
-export const deskParcelDetail = trackedParcel.extend({
+const deskParcelDetail = trackedParcel.extend({
   ...deskFacts,
   canResend: z.boolean(),
   events: z.array(recordedEvent),

@@ -4,7 +4,7 @@ import { importReport } from '../listings/importReport';
 import { carrier } from './vocabulary';
 
 export const MAX_SHIPMENT_IMPORT_ROWS = 100_000;
-export const MAX_SHIPMENT_IMPORT_BYTES = 40 * 1024 * 1024;
+const MAX_SHIPMENT_IMPORT_BYTES = 40 * 1024 * 1024;
 export const MAX_EXPORTED_PARCELS = 5000;
 /** Without `dueBy`, an export takes the parcels whose window opens within this many days. */
 export const EXPORT_LEAD_DAYS = 14;

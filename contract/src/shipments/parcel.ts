@@ -4,7 +4,7 @@ import { temperature } from '../catalogue/shipping';
 import { day, id, rule, timestamp } from '../core';
 import { carrier, parcelEnding, parcelStatus, shipmentStatus, timeSlot } from './vocabulary';
 
-export const timelineEntry = z.object({
+const timelineEntry = z.object({
   status: shipmentStatus,
   occurredAt: timestamp,
   /** The source gave a date and no time. */
@@ -14,9 +14,8 @@ export const timelineEntry = z.object({
   /** The parcel's `number`. */
   parcel: z.int(),
 });
-export type TimelineEntry = z.output<typeof timelineEntry>;
 
-export const parcelStep = z.object({
+const parcelStep = z.object({
   status: parcelStatus,
   progress: z.enum(['done', 'current', 'coming']),
   occurredAt: timestamp.nullable(),
@@ -34,7 +33,6 @@ export const awayPeriod = z
       'to',
     ),
   );
-export type AwayPeriod = z.output<typeof awayPeriod>;
 
 export const isSameAddress = (a: AddressFields, b: AddressFields): boolean =>
   addressFields.keyof().options.every((field) => (a[field] ?? '') === (b[field] ?? ''));
@@ -86,7 +84,6 @@ export const trackedParcel = parcelSummary.extend({
   withSupplier: z.boolean(),
   steps: z.array(parcelStep),
 });
-export type TrackedParcel = z.output<typeof trackedParcel>;
 
 export const parcel = trackedParcel.extend({
   preferences: parcelPreferences,

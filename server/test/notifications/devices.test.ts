@@ -77,7 +77,7 @@ it('stops waiting and later pushes when asked', async () => {
   await listenForPushes(donor);
   const [device] = await devicesOf(donor);
   await send(server, [noticeFor(donor)]);
-  await stopPushes(server.services, server.services.db, donor.id);
+  await stopPushes(server.services.db, donor.id);
   await send(server, [noticeFor(donor)]);
   expect(await server.query('select 1 from queued_pushes where device_id = $1', [device.id])).toEqual([]);
 });

@@ -170,7 +170,7 @@ describe('hiding', () => {
 
   it("for a pending deletion can be undone without undoing an operator's", async () => {
     const [donor, gift] = [await server.donor(), await createGift(server)];
-    const change = (seam) => server.services.transaction((tx) => seam(server.services, tx, donor.id));
+    const change = (seam) => server.services.transaction((tx) => seam(tx, donor.id));
     await review(donor, gift, 5);
     await moderate(await review(donor, gift, 1), true);
 

@@ -1,5 +1,7 @@
 import {
   addShipmentEvent,
+  cancelOwnDonation,
+  createParcelExport,
   DAY_MS,
   listDeskParcels,
   reportParcelProblem,
@@ -7,6 +9,7 @@ import {
   retractShipmentEvent,
 } from '@hometown-tax/contract';
 import { expect, test } from 'vitest';
+import { chargesOf } from '../donations/helpers';
 import { useServer } from '../support/server';
 import { addEvent, trackingNo } from '../support/shipments';
 import { paidGift, readAtDesk } from './helpers';
@@ -45,4 +48,19 @@ test('tracking numbers and free text are never stored in the clear, and go with 
     body: { status: 'shipped' },
   });
   expect(refusal.code).toBe('donor_erased');
+});
+
+test('a cancellation that nobody has settled by the day of erasure is refunded, and a gift given up is not', async () => {
+  const [asked, gaveUp] = [await paidGift(server), await paidGift(server)];
+  await server.operator.call(createParcelExport, { body: {} });
+  await asked.donor.call(cancelOwnDonation, { params: { id: asked.donation.id } });
+  for (const { donor } of [asked, gaveUp])
+    await donor.call(requestDeletion, { body: { password: donor.password } });
+
+  await server.advance(20 * DAY_MS);
+  expect(await chargesOf(server, asked.donation)).toEqual(['paid']);
+  await server.advance(2 * DAY_MS);
+  expect(await rowsOf('users')).toEqual([]);
+  expect(await chargesOf(server, asked.donation)).toEqual(['refunded']);
+  expect(await chargesOf(server, gaveUp.donation)).toEqual(['paid']);
 });

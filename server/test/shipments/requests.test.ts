@@ -5,6 +5,7 @@ import {
   createAddress,
   createParcelExport,
   listParcelsToReaddress,
+  operatorCancelDonation,
   readdressParcels,
   reportParcelProblem,
   settleAttentionItem,
@@ -58,6 +59,14 @@ describe('cancelling', () => {
     await server.catchUp();
     expect(await read()).toMatchObject({ state: 'cancelled', cancelRequest: null, refund: 'done' });
     expect(await pushes.take()).toMatchObject([{ title: 'Your donation was cancelled' }]);
+  });
+
+  test("an operator's own request keeps its reason, and the donor is told once", async () => {
+    const { donation, pushes, read } = await exportedGift();
+    await server.operator.call(operatorCancelDonation, { params: { id: donation.id } });
+    await settle(server, (await attentionFor(server, donation))[0], 'approve');
+    expect(await read()).toMatchObject({ state: 'cancelled', cancelReason: 'operator' });
+    expect(await pushes.take()).toMatchObject([{ title: 'We have cancelled your donation' }]);
   });
 
   test('a declined request leaves the gift on its way', async () => {

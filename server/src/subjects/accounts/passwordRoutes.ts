@@ -1,24 +1,17 @@
-import {
-  changePassword,
-  type Language,
-  MINUTE_MS,
-  requestPasswordReset,
-  resetPassword,
-} from '@hometown-tax/contract';
+import { changePassword, requestPasswordReset, resetPassword } from '@hometown-tax/contract';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
 import { handle, type Route } from '../../platform/http';
-import { defineJob } from '../../platform/jobs';
 import { hashPassword } from '../../platform/passwords';
 import { problem } from '../../platform/problems';
 import type { RateLimit } from '../../platform/rateLimits';
-import { newToken, tokenHash } from '../../platform/vault';
+import { tokenHash } from '../../platform/vault';
 import { confirmPassword } from './credentials';
-import { findUser, findUserByEmail, lockDonor, openUser } from './donors';
+import { findUserByEmail, lockDonor } from './donors';
+import { mailResetLink } from './resetMail';
 import { endSessionsOf } from './sessions';
 import { passwordResets, users } from './tables';
 
-const LINK_LIFE_MINUTES = 60;
 const mailsPerAccount: RateLimit = { name: 'reset-account', attempts: 5, seconds: 3600 };
 const resetsPerAddress: RateLimit = { name: 'reset-address', attempts: 100, seconds: 3600 };
 
@@ -26,42 +19,6 @@ const linkSpent = problem(400, 'reset_link_invalid', {
   ja: 'このリンクは有効期限が切れているか、すでに使用されています。もう一度メールを請求してください。',
   en: 'This link has expired or has been used. Please ask for a new one.',
 });
-
-const resetMail: Record<Language, (link: string) => { subject: string; text: string }> = {
-  ja: (link) => ({
-    subject: 'パスワード再設定のご案内',
-    text: `次のリンクから、${LINK_LIFE_MINUTES}分以内に新しいパスワードを設定してください。\n\n${link}\n\nお心当たりがない場合は、このメールを破棄してください。パスワードは変更されません。`,
-  }),
-  en: (link) => ({
-    subject: 'Reset your password',
-    text: `Open this link within ${LINK_LIFE_MINUTES} minutes to set a new password.\n\n${link}\n\nIf you did not ask for this, ignore this mail. Your password stays as it is.`,
-  }),
-};
-
-/** The token is made here, so that it is never stored with the job. */
-export const mailResetLink = defineJob<{ userId: string }>(
-  'mail reset link',
-  async (services, { userId }) => {
-    const row = await findUser(services.db, userId);
-    if (!row) return;
-    const token = newToken();
-    const reset = {
-      tokenHash: tokenHash(token),
-      expiresAt: new Date(Date.now() + LINK_LIFE_MINUTES * MINUTE_MS),
-    };
-    await services.db
-      .insert(passwordResets)
-      .values({ userId, ...reset })
-      .onConflictDoUpdate({ target: passwordResets.userId, set: reset });
-    // A fragment never reaches a server's or a proxy's log.
-    const link = `${services.settings.PUBLIC_URL}/app/reset-password#token=${token}`;
-    await services.mailer.send({
-      donorId: userId,
-      to: openUser(services, row).email,
-      ...resetMail[row.language](link),
-    });
-  },
-);
 
 async function replacePassword(
   tx: Tx,

@@ -7,7 +7,7 @@ export interface Earning {
   earnedPoints: number;
 }
 
-export function pointsFor(amount: number, { rateBp, capPoints, earnedPoints }: Earning): number {
+function pointsFor(amount: number, { rateBp, capPoints, earnedPoints }: Earning): number {
   return Math.min(Math.floor((amount * rateBp) / 10_000), capPoints - earnedPoints);
 }
 

@@ -44,7 +44,7 @@ export async function savePlan(
 export const inputsOf = (plan: PlanRow | undefined, key: DonorKey): SimulationInputs | null =>
   plan?.inputs ? key.open(plan.inputs) : null;
 
-export async function readPlan(db: Db, donor: KeyedDonor, fiscalYear: number): Promise<DeductionPlan> {
+async function readPlan(db: Db, donor: KeyedDonor, fiscalYear: number): Promise<DeductionPlan> {
   const plan = await findPlan(db, donor.id, fiscalYear);
   const { route, routeReason, limit } = await readStanding(db, donor, fiscalYear);
   return {

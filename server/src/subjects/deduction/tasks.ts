@@ -39,7 +39,7 @@ export async function openTaskCount(db: Db, userId: string, now: Date): Promise<
   return (await openTasksByYear(db, userId, now)).reduce((sum, { open }) => sum + open, 0);
 }
 
-export async function readChecklist(
+async function readChecklist(
   db: Db,
   donor: KeyedDonor,
   fiscalYear: number,

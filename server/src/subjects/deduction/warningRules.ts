@@ -8,7 +8,7 @@ const AFTER_NEW_YEAR_MS = 60 * MINUTE_MS;
 
 export type Payment = Pick<Counted, 'municipalityId' | 'amount'>;
 
-export interface PaymentOutlook {
+interface PaymentOutlook {
   paid: readonly Counted[];
   /** The donor's other payments that have not settled. They are assumed to succeed. */
   inProgress: readonly Payment[];

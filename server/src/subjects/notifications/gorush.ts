@@ -3,14 +3,14 @@ import { z } from 'zod';
 
 export type PhonePlatform = 'ios' | 'android';
 
-export interface AddressedPush extends Push {
+interface AddressedPush extends Push {
   token: string;
 }
 
 /** `dead` means that the token will never work again; `failed` is worth another try. */
 export type PushOutcome = 'sent' | 'dead' | 'failed';
 
-export interface PushGateway {
+interface PushGateway {
   /** Gives each push's outcome by its id. Throws when the gateway took none of them. */
   send(platform: PhonePlatform, pushes: AddressedPush[]): Promise<Map<string, PushOutcome>>;
 }

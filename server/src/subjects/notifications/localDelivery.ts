@@ -38,7 +38,7 @@ interface Waiter {
   wake(): void;
 }
 
-export interface QueueWatch {
+interface QueueWatch {
   /** Resolves when the device has a push, or when it has waited long enough. */
   waitForPush(deviceId: string): Promise<void>;
   stop(): void;

@@ -55,7 +55,7 @@ export async function queuePushes(
 }
 
 /** Drops every device of the donor, with the pushes that were waiting for them. */
-export async function stopPushes(_services: Services, db: Db, userId: string): Promise<void> {
+export async function stopPushes(db: Db, userId: string): Promise<void> {
   await db.delete(deviceTokens).where(eq(deviceTokens.userId, userId));
 }
 

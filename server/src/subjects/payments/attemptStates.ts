@@ -40,7 +40,7 @@ export const statusesLeadingTo = (to: AttemptStatus): AttemptStatus[] =>
 export const CHARGE_TIMEOUT_MS = 12_000;
 
 /** After this, the server that sent an attempt has either recorded an answer or died. */
-export const IN_FLIGHT_MS = CHARGE_TIMEOUT_MS + 3000;
+const IN_FLIGHT_MS = CHARGE_TIMEOUT_MS + 3000;
 
 export const isInFlight = (attempt: { status: AttemptStatus; createdAt: Date }, now: Date): boolean =>
   attempt.status === 'sent' && now.getTime() - attempt.createdAt.getTime() < IN_FLIGHT_MS;

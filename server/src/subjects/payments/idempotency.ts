@@ -14,7 +14,7 @@ const MAX_KEY_LENGTH = 255;
 const KEPT_MS = 7 * DAY_MS;
 const MAX_ROUNDS = 30;
 
-export type IdempotencyRecord = typeof idempotencyRecords.$inferSelect;
+type IdempotencyRecord = typeof idempotencyRecords.$inferSelect;
 
 /** Both are null for a request that has no key. */
 export interface RequestKey {

@@ -6,7 +6,7 @@ import { users } from '../accounts/tables';
 import { gifts } from '../catalogue/tables';
 import { type ReviewRow, reviews, type ReviewWords } from './tables';
 
-export type OpenedReview = Omit<ReviewRow, 'text'> & ReviewWords & { demo: boolean; giftTitle: string };
+type OpenedReview = Omit<ReviewRow, 'text'> & ReviewWords & { demo: boolean; giftTitle: string };
 
 /** The author's name is read from their profile, so a review holds no copy and follows a change of name. */
 export async function reviewPage(

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
-import type { Services } from '../../platform/services';
 import { refreshRatings } from './ratings';
 import { reviews } from './tables';
 
@@ -14,9 +13,7 @@ async function setWithheld(tx: Tx, userId: string, withheld: boolean): Promise<v
 }
 
 /** Takes a donor's reviews out of lists and ratings, so that erasing them later changes no rating. */
-export const hideReviewsOf = (_services: Services, tx: Tx, userId: string): Promise<void> =>
-  setWithheld(tx, userId, true);
+export const hideReviewsOf = (tx: Tx, userId: string): Promise<void> => setWithheld(tx, userId, true);
 
 /** Undoes `hideReviewsOf`. What an operator hid stays hidden. */
-export const showReviewsOf = (_services: Services, tx: Tx, userId: string): Promise<void> =>
-  setWithheld(tx, userId, false);
+export const showReviewsOf = (tx: Tx, userId: string): Promise<void> => setWithheld(tx, userId, false);

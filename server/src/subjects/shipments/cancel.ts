@@ -1,10 +1,18 @@
-import { eq } from 'drizzle-orm';
+import type { CancelReason } from '@hometown-tax/contract';
+import { and, eq } from 'drizzle-orm';
 import type { Db, Tx } from '../../platform/database';
 import type { Services } from '../../platform/services';
+import type { DonorKey } from '../../platform/vault';
 import { raiseAttention, settleAttention } from './attention';
 import { hasShipped } from './rules/journey';
 import { isWithSupplier } from './rules/parcelState';
 import { attentionItems, parcels, type ParcelRow } from './tables';
+
+export interface Cancellation {
+  reason: CancelReason;
+  /** Stops even the parcels that a supplier holds, so this is no longer only a request. */
+  supplierAgreed?: true;
+}
 
 type Cancellability = 'possible' | 'by_request' | 'impossible';
 
@@ -22,8 +30,8 @@ function cancellabilityOf(rows: readonly ParcelRow[], now: Date): Cancellability
 export async function cancelParcels(
   services: Services,
   tx: Tx,
-  donation: { id: string; userId: string },
-  { supplierAgreed = false }: { supplierAgreed?: boolean } = {},
+  donation: { id: string; userId: string; key: DonorKey },
+  { reason, supplierAgreed }: Cancellation,
 ): Promise<'cancelled' | 'requested' | 'shipped'> {
   const now = services.clock.now();
   const ofDonation = eq(parcels.donationId, donation.id);
@@ -35,8 +43,9 @@ export async function cancelParcels(
   if (cancellability === 'by_request' && !supplierAgreed) {
     if (rows.some(({ cancelRequest }) => cancelRequest === 'open')) return 'requested';
     await tx.update(parcels).set({ cancelRequest: 'open' }).where(ofDonation);
+    const detail = donation.key.seal({ cancelReason: reason });
     await raiseAttention(services, tx, [
-      { kind: 'cancel_request', userId: donation.userId, donationId: donation.id },
+      { kind: 'cancel_request', userId: donation.userId, donationId: donation.id, detail },
     ]);
     return 'requested';
   }
@@ -62,7 +71,13 @@ export async function cancelParcels(
   return 'cancelled';
 }
 
-export interface GiftOnTheWay {
+export const openCancelRequestsOf = (db: Db, userId: string): Promise<{ donationId: string }[]> =>
+  db
+    .selectDistinct({ donationId: parcels.donationId })
+    .from(parcels)
+    .where(and(eq(parcels.userId, userId), eq(parcels.cancelRequest, 'open')));
+
+interface GiftOnTheWay {
   donationId: string;
   /** The end of the last outstanding parcel's window. */
   expectedBy: string;

@@ -6,6 +6,7 @@ import {
   shipmentStatuses,
   temperatures,
   type AttentionItem,
+  type CancelReason,
   type ParcelEnding,
   type ParcelPreferences,
   type ParcelStatus,
@@ -146,7 +147,7 @@ export const eventRetractions = pgTable('event_retractions', {
   at: instantColumn('at').notNull(),
 });
 
-export type AttentionDetail = Partial<Pick<AttentionItem, 'report' | 'event'>>;
+type AttentionDetail = Partial<Pick<AttentionItem, 'report' | 'event'>> & { cancelReason?: CancelReason };
 
 export const attentionItems = pgTable(
   'attention_items',

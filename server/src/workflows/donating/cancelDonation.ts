@@ -8,15 +8,9 @@ import { lockDonation, moveDonation, returnStock } from '../../subjects/donation
 import type { DonationRow } from '../../subjects/donations/tables';
 import { notify, type Notice } from '../../subjects/notifications/notify';
 import { undoPayment } from '../../subjects/payments/refunds';
-import { cancelParcels } from '../../subjects/shipments/cancel';
+import { type Cancellation, cancelParcels } from '../../subjects/shipments/cancel';
 
-export type CancelOutcome = 'cancelled' | 'requested' | 'shipped';
-
-interface Cancellation {
-  reason: CancelReason;
-  /** The supplier has stopped the parcels that it holds, so this is no longer only a request. */
-  supplierAgreed?: true;
-}
+type CancelOutcome = 'cancelled' | 'requested' | 'shipped';
 
 const donorErased = problem(409, 'donor_erased', {
   ja: '寄付者のデータは削除済みのため、返金できません。',
@@ -44,16 +38,18 @@ export async function cancelDonation(
   services: Services,
   tx: Tx,
   donationId: string,
-  { reason, supplierAgreed }: Cancellation,
+  cancellation: Cancellation,
 ): Promise<CancelOutcome> {
-  const { donation } = found(await lockDonation(tx, donationId));
+  const { reason } = cancellation;
+  const { donation, wrappedKey } = found(await lockDonation(tx, donationId));
   const { state, userId, giftId, paidAt } = donation;
   if (state === 'cancelled') return 'cancelled';
   if (!canMoveDonation(state, 'cancelled')) return 'shipped';
-  if (userId === null) throw donorErased();
+  if (userId === null || wrappedKey === null) throw donorErased();
 
   if (paidAt) {
-    const outcome = await cancelParcels(services, tx, { id: donationId, userId }, { supplierAgreed });
+    const key = services.vault.donorKey(wrappedKey);
+    const outcome = await cancelParcels(services, tx, { id: donationId, userId, key }, cancellation);
     if (outcome !== 'cancelled') return outcome;
   }
   await moveDonation(tx, donation, 'cancelled', { cancelledAt: services.clock.now(), cancelReason: reason });

@@ -6,6 +6,8 @@ import type { Sweep } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { lockUser } from '../../subjects/accounts/donors';
 import { users } from '../../subjects/accounts/tables';
+import { openCancelRequestsOf } from '../../subjects/shipments/cancel';
+import { cancelDonation } from '../donating/cancelDonation';
 import { forgetDonor } from '../donating/forgetDonor';
 import { isNoted, note } from './journal';
 import { unlockAccount } from './locking';
@@ -31,6 +33,13 @@ async function applyRules({ features }: Services, tx: Tx, userId: string): Promi
   for (const rule of rules) await applyRule(tx, rule, userId);
 }
 
+/** After erasure there is no card to refund and no address to ship to, so an unanswered request is granted. */
+async function grantOpenCancellations(services: Services, tx: Tx, userId: string): Promise<void> {
+  for (const { donationId } of await openCancelRequestsOf(tx, userId)) {
+    await cancelDonation(services, tx, donationId, { reason: 'account_deleted', supplierAgreed: true });
+  }
+}
+
 /** One transaction, so an erasure that is killed midway has changed nothing and simply runs again. */
 function eraseIfDue(services: Services, { id, userId }: DeletionRequest): Promise<void> {
   const { settings, clock } = services;
@@ -41,6 +50,7 @@ function eraseIfDue(services: Services, { id, userId }: DeletionRequest): Promis
     // An undo that was noted but never committed still stands.
     if (isNoted(settings, request, 'undone')) return unlockAccount(services, tx, userId);
     if (!isErasureDue(request, clock.now()) && !isNoted(settings, request, 'erased')) return;
+    await grantOpenCancellations(services, tx, userId);
     await queueLastMail(services, tx, user);
     await forgetDonor(tx, userId);
     await applyRules(services, tx, userId);

@@ -28,8 +28,8 @@ export async function lockAccount(services: Services, tx: Tx, request: DeletionR
   for (const unpaid of await unpaidDonationsOf(tx, userId)) {
     await cancelDonation(services, tx, unpaid.id, { reason: 'account_deleted' });
   }
-  await stopPushes(services, tx, userId);
-  await hideReviewsOf(services, tx, userId);
+  await stopPushes(tx, userId);
+  await hideReviewsOf(tx, userId);
   if (services.clock.now() < deletionDates(requestedAt).undoUntil) {
     await services.jobs.enqueue(tx, mailDeletionNotice, { requestId: id }, { userId });
   }
@@ -39,5 +39,5 @@ export async function lockAccount(services: Services, tx: Tx, request: DeletionR
 export async function unlockAccount(services: Services, tx: Tx, userId: string): Promise<void> {
   await tx.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, userId));
   await tx.delete(deletionRequests).where(eq(deletionRequests.userId, userId));
-  await showReviewsOf(services, tx, userId);
+  await showReviewsOf(tx, userId);
 }

@@ -7,7 +7,7 @@ import { parcels } from '../../subjects/shipments/tables';
 import type { Progress } from './schedule';
 import { type DeletionRequest, deletionRequests } from './tables';
 
-export type PendingRequest = DeletionRequest & Progress;
+type PendingRequest = DeletionRequest & Progress;
 
 /** A parcel is in one of the desk's queues for as long as it is still to come. */
 export const awaitsGift = (db: Db): SQL<boolean> =>

@@ -6,7 +6,7 @@ import { found, notFound, Problem } from '../../platform/problems';
 import { donations } from '../../subjects/donations/tables';
 import { notify } from '../../subjects/notifications/notify';
 import { isAnyOf } from '../../subjects/shipments/bulk';
-import { standingEvents } from '../../subjects/shipments/parcelRecords';
+import { journeyOfParcel, standingEvents } from '../../subjects/shipments/parcelRecords';
 import { eventRetractions, parcels, shipmentEvents } from '../../subjects/shipments/tables';
 import { operatorDonationReply } from '../donating/donationReply';
 import { retractionMessage } from './messages';
@@ -15,6 +15,7 @@ import { reconcile } from './reconcile';
 import { problemIn, recordEvents } from './recordEvents';
 import { lockParcel } from './records';
 import { donationCancelled } from './refusals';
+import { withdrawResend } from './resend';
 
 const addEvent = handle(addShipmentEvent, async ({ services, params, body }) => {
   const [row] = await services.db
@@ -64,6 +65,9 @@ const retract = handle(retractShipmentEvent, ({ services, params, body }) =>
       .values({ eventId: id, reason: record.key.seal(body.reason), at: services.clock.now() });
     const donorHasSeenIt = standingEvents(parcel).includes(event);
     event.retracted = true;
+    if (parcel.status === 'returned' && journeyOfParcel(parcel).status !== 'returned') {
+      await withdrawResend(services, tx, { record, parcel });
+    }
     await reconcile(services, tx, [{ record, parcel }]);
     if (donorHasSeenIt) {
       await notify(services, tx, [

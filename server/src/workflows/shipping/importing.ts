@@ -24,7 +24,7 @@ const BATCH_ROWS = 400;
 const ROWS_PER_TURN = 5000;
 const PREVIEW_ROWS = 20;
 
-export interface ImportOptions {
+interface ImportOptions {
   carrier?: Carrier;
   dryRun?: boolean;
   language: Language;

@@ -10,7 +10,7 @@ import { reconcile } from './reconcile';
 import { lockRecords, readRecords, type ShipmentRecords } from './records';
 import { donationNotPaid, donorErased } from './refusals';
 
-export type EventResult = EventOutcome | Problem;
+type EventResult = EventOutcome | Problem;
 
 /** Why a result is neither applied nor a harmless repeat. */
 export function problemIn(result: EventResult): Problem | undefined {

@@ -5,7 +5,7 @@ import type { Services } from '../../platform/services';
 import { notify } from '../../subjects/notifications/notify';
 import { settleAttention } from '../../subjects/shipments/attention';
 import { resendDueDates } from '../../subjects/shipments/rules/dueDates';
-import { canResend } from '../../subjects/shipments/rules/parcelState';
+import { canResend, isUnshipped, isWithSupplier } from '../../subjects/shipments/rules/parcelState';
 import { addParcels, type PlannedParcel } from '../../subjects/shipments/schedule';
 import { attentionItems, parcels } from '../../subjects/shipments/tables';
 import { deskMessages } from './messages';
@@ -53,4 +53,25 @@ export async function resend(
   );
   await notify(services, tx, [noticeOf(record, parcel, `resend:${parcel.id}`, deskMessages.resent)]);
   return replacement;
+}
+
+/**
+ * Calls off the replacement of a locked parcel that was not returned after all, unless a supplier
+ * has it already. The caller then reconciles the parcel, which stores that it is expected again.
+ */
+export async function withdrawResend(
+  services: Services,
+  tx: Tx,
+  { record, parcel }: ParcelInRecord,
+): Promise<void> {
+  const replacement = record.parcels.find(
+    ({ round, number, endedAs }) =>
+      round === parcel.round && number > parcel.number && endedAs !== 'cancelled',
+  );
+  if (!replacement || !isUnshipped(replacement) || isWithSupplier(replacement)) return;
+  await tx
+    .update(parcels)
+    .set({ endedAs: 'cancelled', updatedAt: services.clock.now() })
+    .where(eq(parcels.id, replacement.id));
+  parcel.endedAs = null;
 }

@@ -40,14 +40,18 @@ async function settleCancellation(
   services: Services,
   tx: Tx,
   record: ShipmentRecord,
+  { detail }: AttentionRow,
   settlement: Settlement,
 ): Promise<void> {
   if (settlement === 'decline') {
     await notify(services, tx, await declineCancellations(services, tx, [record]));
     return;
   }
-  const outcome = await cancelDonation(services, tx, record.id, { reason: 'donor', supplierAgreed: true });
+  const reason = (detail && record.key.open(detail).cancelReason) ?? 'donor';
+  const outcome = await cancelDonation(services, tx, record.id, { reason, supplierAgreed: true });
   if (outcome !== 'cancelled') throw tooLateToCancel();
+  // `cancelDonation` has told the donor of an operator's own decision.
+  if (reason === 'operator') return;
   await notify(services, tx, [
     noticeOf(record, undefined, `cancel-approved:${record.id}`, deskMessages.cancelApproved),
   ]);
@@ -70,7 +74,7 @@ export async function settleItem(
   if (!settlementsFor[item.kind].includes(settlement)) throw wrongSettlement({ field: 'settlement' });
 
   await settleAttention(services, tx, thisItem, [item.kind], settlement);
-  if (item.kind === 'cancel_request') return settleCancellation(services, tx, record, settlement);
+  if (item.kind === 'cancel_request') return settleCancellation(services, tx, record, item, settlement);
 
   const parcel = record.parcels.find(({ id }) => id === item.parcelId);
   if (!parcel) return;

@@ -7,7 +7,7 @@ import type { Category } from '@hometown-tax/contract';
  * A spelling that ends in `?` also turns up inside unrelated words (たい in ネクタイ), so it counts
  * only in the food's own category, or where it plainly starts a word. A spelling listed under two foods finds both.
  */
-export type Food = readonly [english: string, spellings: string, kindOf?: string];
+type Food = readonly [english: string, spellings: string, kindOf?: string];
 
 const rice: Food[] = [
   ['koshihikari', 'こしひかり 越光'],

@@ -19,7 +19,7 @@ export function scoresOf({ ratingAvg, reviewCount }: Pick<GiftRow, 'ratingAvg' |
   return { ratingScore: millionths * 1e8 + reviewCount, reviewScore: reviewCount * 1e7 + millionths };
 }
 
-export function searchRowOf({ gift, municipality }: PlacedGift): typeof giftSearch.$inferSelect {
+function searchRowOf({ gift, municipality }: PlacedGift): typeof giftSearch.$inferSelect {
   const terms = termsOfGift(gift, municipality);
   return {
     giftId: gift.id,

@@ -14,13 +14,13 @@ export const tagFor = {
   foods: (ids: string[]): number => hashOf(`food ${ids.join(' or ')}`),
 };
 
-export interface FoodSense {
+interface FoodSense {
   id: string;
   /** Set when the spelling means this food in one category only. */
   onlyIn?: Category;
 }
 
-export const foldAndJoin = (name: string): string => fold(name).replaceAll(' ', '');
+const foldAndJoin = (name: string): string => fold(name).replaceAll(' ', '');
 const japaneseSpellings = new Set<string>();
 const parents = new Map<string, string | undefined>();
 

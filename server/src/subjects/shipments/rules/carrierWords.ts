@@ -52,7 +52,7 @@ const folded = (word: string): string =>
     .toLowerCase()
     .replace(/[\s_-]/g, '');
 
-export interface StatusWord {
+interface StatusWord {
   status: ShipmentStatus;
   /** In the table's spelling; null for our own names. */
   carrierWord: string | null;

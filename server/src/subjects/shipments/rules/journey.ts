@@ -18,7 +18,7 @@ export interface EventFacts {
   trackingHash: string | null;
 }
 
-export type JourneyEntry = Pick<EventFacts, 'status' | 'occurredAt' | 'dayOnly' | 'carrierWord'>;
+type JourneyEntry = Pick<EventFacts, 'status' | 'occurredAt' | 'dayOnly' | 'carrierWord'>;
 
 export interface Journey<Event> {
   /** Oldest first, with repeats merged. */
