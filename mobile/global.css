@@ -7,3 +7,9 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* Short Japanese lines break between phrases, not within a word. */
+[role='heading'],
+.text-center {
+  word-break: auto-phrase;
+}

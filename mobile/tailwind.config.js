@@ -10,6 +10,8 @@ module.exports = {
   darkMode: 'class',
   // A phone needs one family for each weight, so `font-bold` names a family.
   corePlugins: { fontWeight: false },
+  // Otherwise a browser computes some fifty custom properties for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     fontFamily: { regular: ['NotoSansJP-Regular', 'sans-serif'], bold: ['NotoSansJP-Bold', 'sans-serif'] },
     spacing: Object.fromEntries(Object.entries(spacing).map(([step, size]) => [step, points(size)])),

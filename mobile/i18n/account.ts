@@ -6,7 +6,7 @@ export const account = translations({
     links: {
       Donations: '寄付履歴',
       Deduction: '控除の手続き',
-      Simulation: '控除上限額シミュレーション',
+      Simulation: '控除シミュレーション',
       Points: 'ポイント',
       Favourites: 'お気に入り',
       Profile: '会員情報',

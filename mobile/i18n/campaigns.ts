@@ -3,7 +3,7 @@ import { translations } from './translations';
 export const campaigns = translations({
   ja: {
     title: 'キャンペーン',
-    rate: '最大{{rate}}ポイント還元',
+    rate: 'ポイント最大{{rate}}還元',
     titleWithRate: '{{title}}（{{rate}}還元）',
     until: '{{time}}まで',
     pointCount: '{{points}}ポイント',

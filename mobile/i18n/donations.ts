@@ -10,7 +10,7 @@ export const donations = translations({
     oneStopNo: '希望しない',
     form: {
       title: '寄付の申し込み',
-      each: '{{amount}} / 1点',
+      each: '1点 {{amount}}',
       stockLeft: '残り{{count}}点',
       newAddress: '新しいお届け先を追加',
       donor: '寄付者情報',
@@ -50,7 +50,7 @@ export const donations = translations({
     pay: {
       title: 'お支払い',
       action: '{{amount}}を支払う',
-      timeLeft: 'お支払い期限まで あと{{left}}',
+      timeLeft: 'お支払い期限まで あと{{minutes}}分{{seconds}}秒',
       timeLimit: '{{time}}（日本時間）を過ぎると自動的にキャンセルされます。',
       working: 'しばらくお待ちください…',
       checking: 'お支払いの結果を確認しています',
@@ -97,7 +97,7 @@ export const donations = translations({
       requested: 'キャンセルの依頼を受け付けました',
     },
     list: {
-      title: '寄付の履歴',
+      title: '寄付履歴',
       filter: '表示する寄付',
       all: 'すべて',
       pay: 'お支払い待ち',
@@ -163,7 +163,7 @@ export const donations = translations({
     pay: {
       title: 'Payment',
       action: 'Pay {{amount}}',
-      timeLeft: '{{left}} left to pay',
+      timeLeft: '{{minutes}}:{{seconds}} left to pay',
       timeLimit: 'After {{time}} Japan time, this donation is cancelled.',
       working: 'One moment…',
       checking: 'Checking your payment',

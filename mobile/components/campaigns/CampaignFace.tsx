@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Text } from '@/components/common';
 import { useFormat } from '@/i18n';
+import { useLargeText } from '@/services/useLargeText';
 
 function Coins(): ReactElement {
   return (
@@ -32,6 +33,7 @@ export function CampaignFace({
 }): ReactElement {
   const { t } = useTranslation('campaigns');
   const format = useFormat();
+  const largeText = useLargeText();
   return (
     <View className="gap-1 rounded-card bg-highlight p-4">
       <Text variant="small" bold>
@@ -42,7 +44,7 @@ export function CampaignFace({
           <Text variant="title">{t('rate', { rate: formatRate(campaign.rateBp) })}</Text>
           <Text variant="caption">{t('until', { time: format.dateTime(campaign.endAt) })}</Text>
         </View>
-        <Coins />
+        {!largeText && <Coins />}
       </View>
       {children}
     </View>

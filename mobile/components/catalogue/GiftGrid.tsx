@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { PagedList } from '@/components/common';
 import { GridSkeleton } from '@/components/skeletons';
+import { useLargeText } from '@/services/useLargeText';
 import type { Pages } from '@/store/api';
 import { GiftCard } from './GiftCard';
 
@@ -15,16 +16,13 @@ interface GiftGridProps {
   empty: ReactNode;
 }
 
-/** Past this text size two columns would leave a few characters to a line. */
-const LARGE_TEXT = 1.4;
-
 // A tile's own padding makes up the page's margin, and half the gap between columns.
 const margins = { paddingHorizontal: 14, paddingBottom: 24 };
 
 export function GiftGrid({ pages, query, header, empty }: GiftGridProps): ReactElement {
   const list = useRef<FlashListRef<GiftSummary>>(null);
-  const { width, fontScale } = useWindowDimensions();
-  const columns = fontScale > LARGE_TEXT ? 1 : width < 600 ? 2 : 3;
+  const { width } = useWindowDimensions();
+  const columns = useLargeText() ? 1 : width < 600 ? 2 : 3;
   const asked = JSON.stringify(query);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
 
@@ -32,6 +30,7 @@ export function GiftGrid({ pages, query, header, empty }: GiftGridProps): ReactE
     <PagedList
       ref={list}
       pages={pages}
+      onEndReachedThreshold={2}
       numColumns={columns}
       contentContainerStyle={margins}
       renderItem={(gift) => <GiftCard gift={gift} tile={columns > 1} />}

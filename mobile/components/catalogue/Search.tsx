@@ -2,7 +2,7 @@ import { MAX_KEYWORD_LENGTH, type GiftSort } from '@hometown-tax/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Screen } from '@/components/common';
+import { Screen, Text } from '@/components/common';
 import { queryOf, type SearchFilters } from '@/store/catalogue/search';
 import { useBalance } from '@/store/deduction/useBalance';
 import { FilterBar } from './FilterBar';
@@ -34,6 +34,10 @@ export function Search(): ReactElement {
       title={t('search.title')}
       top={
         <View className="px-5 pb-3 pt-3">
+          {/* The field says what this screen is for, so the heading is for screen readers alone. */}
+          <Text role="heading" numberOfLines={1} className="absolute h-px w-px overflow-hidden">
+            {t('search.title')}
+          </Text>
           <KeywordInput
             key={freshStarts}
             label={t('search.keyword')}

@@ -9,12 +9,12 @@ import { useServerNow } from '@/store/serverTime';
 export function TimeLeft({ payBy }: { payBy: string }): ReactElement {
   const { t } = useTranslation('donations');
   const seconds = Math.max(0, Math.floor((Date.parse(payBy) - useServerNow(1000).getTime()) / 1000));
-  const left = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  const left = { minutes: Math.floor(seconds / 60), seconds: String(seconds % 60).padStart(2, '0') };
   return (
     <Banner
       tone="caution"
       icon="time"
-      title={t('pay.timeLeft', { left })}
+      title={t('pay.timeLeft', left)}
       message={t('pay.timeLimit', { time: japanTimeOfDay(payBy) })}
     />
   );

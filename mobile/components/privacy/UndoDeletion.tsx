@@ -1,6 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Banner, Button, EmptyState, OfflineNotice, Screen } from '@/components/common';
 import type { ScreenProps } from '@/routes/navigation';
 import { linkToken } from '@/routes/linkToken';
@@ -12,11 +11,6 @@ export function UndoDeletion({ navigation }: ScreenProps<'UndoDeletion'>): React
   const { t } = useTranslation(['privacy', 'common']);
   const [undo, { isLoading, isSuccess, error }] = deletionUndo.useMutation();
   const token = linkToken();
-  // The navigator would leave the token in the address bar and the browser's history.
-  useEffect(() => {
-    if (Platform.OS === 'web')
-      window.history.replaceState(window.history.state, '', window.location.pathname);
-  }, []);
 
   if (isSuccess) {
     return (

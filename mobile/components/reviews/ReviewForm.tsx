@@ -9,16 +9,7 @@ import {
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  Card,
-  FormScreen,
-  Text,
-  TextField,
-  useConfirm,
-  useSchemaForm,
-} from '@/components/common';
+import { Banner, Button, FormScreen, Text, TextField, useConfirm, useSchemaForm } from '@/components/common';
 import { useFormat } from '@/i18n';
 import { useAppNavigation } from '@/routes/navigation';
 import { showFailure, showToast } from '@/services/toast';
@@ -84,11 +75,9 @@ export function ReviewForm({ donationId, giftTitle, review }: ReviewFormProps): 
         )
       }
     >
-      <Card>
-        <Text variant="small" bold numberOfLines={3}>
-          {giftTitle}
-        </Text>
-      </Card>
+      <Text bold className="border-b border-line pb-4">
+        {giftTitle}
+      </Text>
       {review?.hidden && <Banner tone="caution" message={t('hidden')} />}
       <StarsField />
       <TextField

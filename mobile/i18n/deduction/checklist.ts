@@ -5,6 +5,7 @@ export const checklist = translations({
     checklist: {
       title: '控除の手続き',
       list: 'チェックリスト',
+      showMore: 'もっと見る（ほか{{count}}件）',
       progress: '手続きの進み具合',
       done: '{{total}}件中 {{done}}件 完了',
       finished: 'すべて完了',
@@ -79,6 +80,7 @@ export const checklist = translations({
     checklist: {
       title: 'Deduction',
       list: 'Checklist',
+      showMore: 'Show more ({{count}} left)',
       progress: 'Deduction progress',
       done: '{{done}} of {{total}} steps done',
       finished: 'All done',

@@ -22,7 +22,7 @@ export const simulation = translations({
       fixFields: '赤字の項目を直すと、計算結果が表示されます。',
       standard: '標準の目安',
       byLaw: '{{year}}年の税制',
-      balance: '残り {{amount}}',
+      balance: '寄付可能額 {{amount}}',
       difference: {
         same: '標準の計算式でも、{{year}}年の税制に沿った計算でも、同じ金額になりました。',
         lawLower:

@@ -32,7 +32,9 @@ type GiftPages = ReturnType<typeof giftPages.usePages>;
 export function useGiftSearch(query: GiftQuery | null): { pages: GiftPages; showsSavedRanking: boolean } {
   const asked = giftPages.usePages(query ? { query } : skipToken, { keepPrevious: true });
   const unanswered = !asked.items && asked.error !== undefined && toApiError(asked.error).code === 'offline';
-  const ranking = giftPages.usePages(unanswered ? { query: RANKING } : skipToken);
+  // A second watcher of the request that just failed would send it again, without end.
+  const isRanking = JSON.stringify(query) === JSON.stringify(RANKING);
+  const ranking = giftPages.usePages(unanswered && !isRanking ? { query: RANKING } : skipToken);
   if (!query) return { pages: { ...asked, items: [], error: undefined }, showsSavedRanking: false };
   const showsSavedRanking = unanswered && ranking.items !== undefined;
   return { pages: showsSavedRanking ? ranking : asked, showsSavedRanking };

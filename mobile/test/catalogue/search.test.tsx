@@ -1,5 +1,5 @@
 import { getGift, listGifts } from '@hometown-tax/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryOf } from '@/store/catalogue/search';
 import { answer, callsTo, drop, renderApp } from '../support';
 
@@ -85,4 +85,13 @@ test.each([
   await renderApp({ route: 'GiftDetail', params: { giftId: gift.id } });
   await screen.findByText(shown);
   expect(screen.getByRole('button', { name: button, disabled })).toBeTruthy();
+});
+
+test('offline with nothing saved, Search says so and does not keep asking', async () => {
+  drop(listGifts);
+  await renderApp({ route: 'Search' });
+  await screen.findByRole('button', { name: 'Retry' });
+  const asked = callsTo(listGifts).length;
+  await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+  expect(callsTo(listGifts)).toHaveLength(asked);
 });

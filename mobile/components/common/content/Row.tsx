@@ -1,6 +1,7 @@
 import type { ColorName } from '@theme/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useLargeText } from '@/services/useLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -30,6 +31,7 @@ export function Row({
   onPress,
   disabled,
 }: RowProps): ReactElement {
+  const stacked = useLargeText();
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}
@@ -40,13 +42,16 @@ export function Row({
             {detail}
           </Text>
         ) : null}
+        {stacked && value ? <Text tone="muted">{value}</Text> : null}
+        {stacked && trailing ? <View className="items-start pt-2">{trailing}</View> : null}
       </View>
-      {value ? (
+      {!stacked && value ? (
         <Text tone="muted" className="max-w-[45%] text-right">
           {value}
         </Text>
       ) : null}
-      {trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} tone="muted" /> : trailing}
+      {!stacked && trailing}
+      {trailing === undefined && onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
   if (!onPress) return <View className={look}>{content}</View>;
@@ -79,7 +84,7 @@ export function Fact({ label, value, bold, tone }: FactProps): ReactElement {
       {typeof value === 'object' ? (
         value
       ) : (
-        <Text bold={bold} tone={tone} className="shrink">
+        <Text bold={bold} tone={tone} className="max-w-full shrink">
           {value}
         </Text>
       )}

@@ -19,9 +19,7 @@ export function Stars({ value, size = 14 }: { value: number; size?: number }): R
       aria-label={t('stars', { value: Number(value.toFixed(1)) })}
       className="flex-row"
     >
-      {POSITIONS.map((position) => (
-        <Icon key={position} name={starAt(position, value)} size={size} tone="caution" />
-      ))}
+      <Icon name={POSITIONS.map((position) => starAt(position, value))} size={size} tone="caution" />
     </View>
   );
 }

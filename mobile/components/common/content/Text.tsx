@@ -2,8 +2,16 @@ import { colors, type ColorName } from '@theme/tokens';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+// Figures and the header's title grow by half at most: doubled, they would break within a number or a word.
 const variants = {
-  figure: { size: 'text-[2rem] leading-[2.625rem]', bold: true },
+  figure: {
+    size: 'text-[2rem] leading-[2.625rem] web:text-[length:min(2rem,48px)] web:leading-[1.3125]',
+    bold: true,
+  },
+  header: {
+    size: 'text-[1.0625rem] leading-[1.625rem] web:text-[length:min(1.0625rem,25.5px)] web:leading-[1.5]',
+    bold: true,
+  },
   title: { size: 'text-[1.375rem] leading-[2rem]', bold: true },
   heading: { size: 'text-[1.0625rem] leading-[1.625rem]', bold: true },
   body: { size: 'text-[0.9375rem] leading-[1.5rem]', bold: false },
@@ -29,7 +37,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === 'figure' || variant === 'header' ? 1.5 : 2}
       className={`${variants[variant].size} ${bold ? 'font-bold' : 'font-regular'} ${className}`}
       style={[{ color: colors[tone] }, style]}
       {...rest}

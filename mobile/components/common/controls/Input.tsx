@@ -52,7 +52,7 @@ export function Input({
         maxFontSizeMultiplier={2}
         secureTextEntry={secureTextEntry && !revealed}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-w-0 flex-1 font-regular text-[1rem] text-body web:outline-none ${input.multiline ? 'min-h-36 py-3.5' : 'min-h-[50px] py-0'}`}
+        className={`min-w-0 flex-1 font-regular text-[1rem] text-body web:outline-none ${input.multiline ? 'min-h-[9rem] py-3.5' : 'min-h-[50px] py-0'}`}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -21,6 +21,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rend
 }
 
 const margins = { paddingHorizontal: 20, paddingBottom: 24 };
+/** The phones' default. A browser's is twice this, which draws half as many cards again before the first shows. */
+const DRAW_DISTANCE = 250;
 const keepPosition = { disabled: true };
 const idOf = (item: unknown, index: number): string => (item as { id?: string }).id ?? String(index);
 
@@ -43,6 +45,7 @@ export function PagedList<Item>({
       keyExtractor={idOf}
       renderItem={({ item, index }) => renderItem(item, index)}
       contentContainerStyle={margins}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       tabIndex={Platform.OS === 'web' ? 0 : undefined}

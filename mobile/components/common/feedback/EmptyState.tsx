@@ -33,13 +33,11 @@ export function EmptyState({ drawing, message, detail, action }: EmptyStateProps
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
   const { t } = useTranslation();
+  const { status, message } = toApiError(error);
+  const retry = { label: t('retry'), icon: 'refresh', onPress: onRetry } as const;
   return (
     <View role="alert" className="grow">
-      <EmptyState
-        drawing="trouble"
-        message={toApiError(error).message}
-        action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
-      />
+      <EmptyState drawing="trouble" message={message} action={status === 404 ? undefined : retry} />
     </View>
   );
 }

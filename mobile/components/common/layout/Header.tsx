@@ -21,7 +21,7 @@ export function Header({ title, canGoBack, action }: HeaderProps): ReactElement 
           <IconButton icon="chevron-back" label={t('back')} onPress={() => navigation.goBack()} />
         )}
       </View>
-      <Text variant="heading" role="heading" numberOfLines={2} className="flex-1 text-center">
+      <Text variant="header" role="heading" numberOfLines={2} className="flex-1 text-center">
         {title}
       </Text>
       <View className="min-w-11 flex-row justify-end">{action}</View>

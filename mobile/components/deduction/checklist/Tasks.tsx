@@ -4,7 +4,7 @@ import {
   type DeductionTask,
   municipalityLabel,
 } from '@hometown-tax/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Button, Card, Checkbox, Section, Text } from '@/components/common';
@@ -12,6 +12,9 @@ import { useFormat } from '@/i18n';
 import { openLink } from '@/services/links';
 import { ticks } from '@/store/deduction/checklist';
 import { useAppDispatch } from '@/store/hooks';
+
+/** Hundreds of cards at once would hold up the screen's opening, and every tick after it. */
+const SHOWN_AT_FIRST = 10;
 
 function Task({ task, donation }: { task: DeductionTask; donation?: ClaimedDonation }): ReactElement {
   const { t } = useTranslation('deduction');
@@ -81,6 +84,8 @@ function DonationTasks({
 
 export function Tasks({ checklist }: { checklist: DeductionChecklist }): ReactElement {
   const { t } = useTranslation('deduction');
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const hidden = checklist.donations.length - shown;
   const tasksOf = new Map<string | null, DeductionTask[]>();
   for (const task of checklist.items)
     tasksOf.set(task.donationId, [...(tasksOf.get(task.donationId) ?? []), task]);
@@ -90,9 +95,16 @@ export function Tasks({ checklist }: { checklist: DeductionChecklist }): ReactEl
       <Text variant="small" tone="muted">
         {t(`checklist.about.${checklist.route}`)}
       </Text>
-      {checklist.donations.map((donation) => (
+      {checklist.donations.slice(0, shown).map((donation) => (
         <DonationTasks key={donation.id} donation={donation} tasks={tasksOf.get(donation.id) ?? []} />
       ))}
+      {hidden > 0 && (
+        <Button
+          variant="quiet"
+          label={t('checklist.showMore', { count: hidden })}
+          onPress={() => setShown(2 * shown)}
+        />
+      )}
       {tasksOf.get(null)?.map((task) => (
         <Card key={task.id} className="py-2">
           <Task task={task} />

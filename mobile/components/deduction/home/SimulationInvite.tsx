@@ -11,8 +11,8 @@ export function SimulationInvite({ year, children }: { year?: number; children?:
   return (
     <Card raised className="gap-3">
       <View className="flex-row items-center gap-3">
-        <View className="h-14 w-14 items-center justify-center rounded-full bg-highlight">
-          <Icon name="calculator-outline" size={28} />
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-highlight">
+          <Icon name="calculator-outline" size={24} />
         </View>
         <Text variant="heading" className="flex-1">
           {t('invite.title')}

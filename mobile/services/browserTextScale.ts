@@ -1,0 +1,1 @@
+export const browserTextScale: number = 1;
