@@ -53,12 +53,10 @@ export async function rotateKey(settings: Settings): Promise<void> {
     const { keyring } = await openInstallation(database.db, settings);
     const rewrapped = await rewrapDonorKeys(database, keyring);
     const { wrappedLookupKey } = onlyRow(await database.db.select().from(installation));
-    await database.db
-      .update(installation)
-      .set({
-        wrappedLookupKey: keyring.wrap(keyring.unwrap(wrappedLookupKey)),
-        masterKeyIds: [keyring.currentId],
-      });
+    await database.db.update(installation).set({
+      wrappedLookupKey: keyring.wrap(keyring.unwrap(wrappedLookupKey)),
+      masterKeyIds: [keyring.currentId],
+    });
     console.log(`Master key ${keyring.currentId} now wraps every key (${rewrapped} donors changed).`);
     console.log('Keep the older keys until the backups made with them have expired.');
   } finally {

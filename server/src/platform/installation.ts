@@ -11,13 +11,11 @@ import { keyringOf } from './vault/keyring';
 async function install(db: Db, settings: Settings, masterKeys: string[]): Promise<Vault> {
   const keyring = keyringOf(masterKeys.length > 0 ? masterKeys : await addGeneratedMasterKey(settings));
   const lookupKey = randomBytes(KEY_BYTES);
-  await db
-    .insert(installation)
-    .values({
-      mode: settings.MODE,
-      wrappedLookupKey: keyring.wrap(lookupKey),
-      masterKeyIds: [keyring.currentId],
-    });
+  await db.insert(installation).values({
+    mode: settings.MODE,
+    wrappedLookupKey: keyring.wrap(lookupKey),
+    masterKeyIds: [keyring.currentId],
+  });
   return createVault(keyring, lookupKey);
 }
 
