@@ -18,8 +18,13 @@ export const simulationInputs = z.object({
   dep19_22: people,
   /** Aged 23 to 69. */
   depOther: people,
-  /** Null is estimated at 15% of the salary. */
-  socialInsurance: yearlyAmount.nullable().default(null),
+  /** Null or blank is estimated at 15% of the salary. */
+  socialInsurance: z
+    .preprocess(
+      (typed: string | number | null) => (String(typed).trim() === '' ? null : typed),
+      yearlyAmount.nullable(),
+    )
+    .default(null),
 
   // The rest is detail that only the legal figure uses.
   dep70Plus: people,

@@ -75,13 +75,13 @@ test.each([
   [{ donatedOn: '2027-06-16' }],
   [{ donatedOn: '2027-02-30' }],
   [{ donatedOn: '2007-12-31' }],
-  [{ municipalityCode: '999999' }],
+  [{ municipalityCode: '999999' }, 422],
   [{ amount: 0 }],
-])('%j is refused at its field', async (fault) => {
+])('%j is refused at its field', async (fault, status = 400) => {
   const refusal = await (
     await server.signUp()
   ).refusal(createOutsideDonation, { body: { ...outsideFields, ...fault } });
-  expect(refusal).toMatchObject({ status: 400, field: Object.keys(fault)[0] });
+  expect(refusal).toMatchObject({ status, field: Object.keys(fault)[0] });
 });
 
 test('a full year takes no more entries, but they can still be corrected', async () => {

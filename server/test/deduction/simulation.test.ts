@@ -35,6 +35,10 @@ test("a donor's balances count that year's donations, and the lower figure can b
   expect((await simulate({ ...family, fiscalYear: 2026 }, donor)).donated).toBe(5_000);
 });
 
+test.each([null, '', '　'])('social insurance left as %j is estimated', async (socialInsurance) => {
+  expect((await simulate({ salary: 5_000_000, socialInsurance })).limit).toBe(61_000);
+});
+
 test('a year without a table uses the newest, and says which', async () => {
   expect(await simulate({ salary: 5_000_000, fiscalYear: 2030 })).toMatchObject({
     lawYear: 2027,

@@ -2,7 +2,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { listFailingJobs, requestPasswordReset, retryJob } from '@hometown-tax/contract';
 import { expect, test, vi } from 'vitest';
 import { mailFolderOf } from '../../src/platform/mail';
-import { mailResetLink } from '../../src/subjects/accounts/passwordRoutes';
+import { mailResetLink } from '../../src/subjects/accounts/resetMail';
 import { useServer } from '../support/server';
 
 const server = useServer();

@@ -154,8 +154,14 @@ describe('after erasure', () => {
     }
   });
 
-  it('municipality totals are unchanged, and the rating no longer counts their review', async () => {
-    expect(await totals()).toEqual(totalsBefore);
+  it('municipality totals change only by the cancellation they had asked for, and the rating drops their review', async () => {
+    const asked = totalsBefore.find(({ state }) => state === 'preparing');
+    const withIt = (row) => ({ ...row, amount: row.amount + asked.amount, count: row.count + asked.count });
+    expect(await totals()).toEqual(
+      totalsBefore
+        .filter((row) => row !== asked)
+        .map((row) => (row.state === 'cancelled' ? withIt(row) : row)),
+    );
     expect(await server.guest.call(api.getGift, { params: life.gift })).toMatchObject({ reviewCount: 0 });
   });
 

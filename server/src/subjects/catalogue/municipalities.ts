@@ -4,7 +4,7 @@ import { and, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db, Tx } from '../../platform/database';
 import { newestFirst, pageOf, readCursor } from '../../platform/paging';
-import { found } from '../../platform/problems';
+import { found, problem } from '../../platform/problems';
 import { municipalityPlaces, prefecturePlaces } from './places';
 import { fold } from './search/fold';
 import { indexGifts } from './search/indexGifts';
@@ -26,6 +26,21 @@ export async function loadMunicipalities(db: Db): Promise<void> {
     db,
     allPlaces.map((place) => ({ id: randomUUID(), ...place, ...unset })),
   );
+}
+
+export const unknownMunicipality = problem(422, 'unknown_municipality', {
+  ja: 'この自治体コードは存在しません。',
+  en: 'No municipality has this code.',
+});
+
+/** For a code that a caller sent as `municipalityCode`. */
+export async function municipalityIdOf(db: Db, code: string): Promise<string> {
+  const [row] = await db
+    .select({ id: municipalities.id })
+    .from(municipalities)
+    .where(eq(municipalities.code, code));
+  if (!row) throw unknownMunicipality({ field: 'municipalityCode' });
+  return row.id;
 }
 
 /** Suspending a municipality, or lifting that, takes its gifts out of every list or puts them back. */

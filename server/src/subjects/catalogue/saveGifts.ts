@@ -4,6 +4,7 @@ import { inArray, or } from 'drizzle-orm';
 import { isUniqueViolation, type Tx } from '../../platform/database';
 import { found, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
+import { unknownMunicipality } from './municipalities';
 import { requirePictures } from './pictures';
 import { indexGifts } from './search/indexGifts';
 import { gifts, municipalities, type GiftRow } from './tables';
@@ -12,11 +13,6 @@ import { upsertRows } from './upsertRows';
 export type NewGift = GiftFields & { id?: undefined; demo?: boolean };
 /** Fields that are left out keep their values. */
 export type GiftChange = Partial<GiftFields> & { id: string };
-
-const unknownMunicipality = problem(422, 'unknown_municipality', {
-  ja: 'この自治体コードは存在しません。',
-  en: 'No municipality has this code.',
-});
 
 const skuTaken = problem(409, 'sku_taken', {
   ja: 'この返礼品コードはほかの返礼品で使われています。',

@@ -19,6 +19,7 @@ import { wholeList } from '../../platform/paging';
 import { found, invalidInput, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { lockDonor } from '../accounts/donors';
+import { municipalityIdOf } from '../catalogue/municipalities';
 import { municipalities } from '../catalogue/tables';
 import type { KeyedDonor } from './ledger';
 import { deductionTicks, outsideDonations } from './tables';
@@ -28,7 +29,6 @@ const tooMany = problem(409, 'too_many_outside_donations', {
   en: `You can enter up to ${MAX_OUTSIDE_DONATIONS_PER_YEAR} donations a year. Combine those to the same municipality.`,
 });
 const inTheFuture = { ja: '今日までの日付を入力してください。', en: 'Enter today or an earlier date.' };
-const unknownMunicipality = { ja: 'この自治体コードは存在しません。', en: 'No municipality has this code.' };
 
 const ownedBy = (donor: KeyedDonor, condition?: SQL): SQL | undefined =>
   and(eq(outsideDonations.userId, donor.id), condition);
@@ -66,11 +66,7 @@ async function save(
   { id, municipalityCode, amount, donatedOn, note }: z.output<typeof outsideDonationFields> & { id: string },
 ): Promise<OutsideDonation> {
   if (donatedOn > japanDay(clock.now())) throw invalidInput({ field: 'donatedOn', wording: inTheFuture });
-  const [municipality] = await tx
-    .select()
-    .from(municipalities)
-    .where(eq(municipalities.code, municipalityCode));
-  if (!municipality) throw invalidInput({ field: 'municipalityCode', wording: unknownMunicipality });
+  const municipalityId = await municipalityIdOf(tx, municipalityCode);
 
   const fiscalYear = japanYear(donatedOn);
   const others = ownedBy(
@@ -81,7 +77,7 @@ async function save(
 
   const fields = {
     fiscalYear,
-    municipalityId: municipality.id,
+    municipalityId,
     amount: yen(amount),
     donatedOn,
     note: note ? donor.key.seal(note) : null,

@@ -3,10 +3,10 @@ import { addDays, exportDonorReport, japanDay, startOfJapanDay } from '@hometown
 import { and, eq, gte, lt, ne } from 'drizzle-orm';
 import { notInShiftJis, writeCsv } from '../../platform/csv';
 import { handle } from '../../platform/http';
-import { found, type Problem, problem } from '../../platform/problems';
+import { type Problem, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { users } from '../../subjects/accounts/tables';
-import { municipalities } from '../../subjects/catalogue/tables';
+import { municipalityIdOf } from '../../subjects/catalogue/municipalities';
 import { donations } from '../../subjects/donations/tables';
 import { recordAudit } from '../../subjects/operations/audit';
 
@@ -91,11 +91,7 @@ function cellsOf({ vault }: Services, row: Awaited<ReturnType<typeof selectGifts
 /** In Japanese whatever the console's language, since its readers are the municipality's staff. */
 export const donorReportRoute = handle(exportDonorReport, async ({ services, operator, query }) => {
   const { municipalityCode, from, to, encoding } = query;
-  const [municipality] = await services.db
-    .select()
-    .from(municipalities)
-    .where(eq(municipalities.code, municipalityCode));
-  const rows = await selectGifts(services, found(municipality, 'municipalityCode').id, from, to);
+  const rows = await selectGifts(services, await municipalityIdOf(services.db, municipalityCode), from, to);
   if (rows.length > MAX_ROWS) throw tooManyRows({ field: 'to' });
 
   const lines: Cells[] = [header];
