@@ -72,6 +72,7 @@ test('acceptance 4: a refused card leaves the donation payment_failed, keeps the
   await button(page, 'Increase Quantity').click();
   await payWith(page, 'Refused');
   await expect(page.getByRole('alert')).toBeInViewport();
+  await expect(page.getByLabel('Card number', { exact: true })).toBeInViewport();
   const [refused] = await donationsOf(donor);
   expect(refused).toMatchObject({ state: 'payment_failed', amount: 20_000 });
   await expect(page.getByRole('alert')).toContainText(/card/i);

@@ -1,5 +1,5 @@
 import type { GiftSort } from '@hometown-tax/contract';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Chip } from '@/components/common';
@@ -19,7 +19,13 @@ interface FilterBarProps {
 }
 
 /** The category, the sort, and a chip for each other filter in force, which removes it. */
-export function FilterBar({ filters, onChange, sort, onSort, balance }: FilterBarProps): ReactElement {
+export const FilterBar = memo(function FilterBar({
+  filters,
+  onChange,
+  sort,
+  onSort,
+  balance,
+}: FilterBarProps): ReactElement {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
   const [editing, setEditing] = useState(false);
@@ -75,4 +81,4 @@ export function FilterBar({ filters, onChange, sort, onSort, balance }: FilterBa
       {editing && <FilterSheet filters={filters} onApply={onChange} onClose={() => setEditing(false)} />}
     </View>
   );
-}
+});

@@ -19,6 +19,14 @@ interface GiftGridProps {
 // A tile's own padding makes up the page's margin, and half the gap between columns.
 const margins = { paddingHorizontal: 14, paddingBottom: 24 };
 
+// These stay the same between renders, so the list redraws only the cards whose gift has changed.
+const asTile = (gift: GiftSummary): ReactElement => <GiftCard gift={gift} tile />;
+const asRow = (gift: GiftSummary): ReactElement => (
+  <View className="px-1.5">
+    <GiftCard gift={gift} />
+  </View>
+);
+
 export function GiftGrid({ pages, query, header, empty }: GiftGridProps): ReactElement {
   const list = useRef<FlashListRef<GiftSummary>>(null);
   const { width } = useWindowDimensions();
@@ -33,7 +41,7 @@ export function GiftGrid({ pages, query, header, empty }: GiftGridProps): ReactE
       onEndReachedThreshold={2}
       numColumns={columns}
       contentContainerStyle={margins}
-      renderItem={(gift) => <GiftCard gift={gift} tile={columns > 1} />}
+      renderItem={columns > 1 ? asTile : asRow}
       header={<View className="px-1.5 pb-2">{header}</View>}
       skeleton={
         <View className="px-1.5">

@@ -1,5 +1,5 @@
 import { MAX_KEYWORD_LENGTH, type GiftSort } from '@hometown-tax/contract';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen, Text } from '@/components/common';
@@ -17,6 +17,10 @@ export function Search(): ReactElement {
   const [sort, setSort] = useState<GiftSort>('ranking');
   const [freshStarts, setFreshStarts] = useState(0);
   const balance = useBalance();
+  const changeFilters = useCallback(
+    (changed: SearchFilters) => setFilters((held) => ({ ...held, ...changed })),
+    [],
+  );
   const criteria = { keyword, sort, ...filters };
   const filtered = Object.values(filters).some((value) => value !== undefined && value !== false);
 
@@ -57,7 +61,7 @@ export function Search(): ReactElement {
             {keyword === '' && <Shortcuts />}
             <FilterBar
               filters={filters}
-              onChange={(changed) => setFilters({ ...filters, ...changed })}
+              onChange={changeFilters}
               sort={sort}
               onSort={setSort}
               balance={balance}

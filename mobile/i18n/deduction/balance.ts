@@ -35,7 +35,7 @@ export const balance = translations({
       limit: '控除上限額（目安）',
       review: '上限額を見直す',
       now: '現在の寄付可能額',
-      after: 'この寄付のあとの寄付可能額',
+      after: '寄付後の寄付可能額',
       unknownAfter: '控除上限額を保存すると、この寄付のあとの寄付可能額がわかります。',
     },
     todos: {

@@ -25,7 +25,7 @@ export function WorkListBand<Value>({
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-row items-center justify-center gap-2 rounded-pill px-3 active:opacity-70 ${selected ? 'bg-accent' : 'bg-page'}`}
+            className={`min-h-11 min-w-16 flex-row items-center justify-center gap-2 rounded-pill px-3 active:opacity-70 ${selected ? 'bg-accent' : 'bg-page'}`}
           >
             <Text variant="small" bold tone={selected ? 'page' : 'body'}>
               {option.label}

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { colors } from '@theme/tokens';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, View } from 'react-native';
 import { RowsSkeleton } from '@/components/skeletons';
@@ -38,12 +38,16 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { items, error, hasMore, loadMore, refetch } = pages;
   const pull = usePullToRefresh(refetch);
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => renderItem(item, index),
+    [renderItem],
+  );
   const waiting = error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
   return (
     <FlashList
       data={items}
       keyExtractor={idOf}
-      renderItem={({ item, index }) => renderItem(item, index)}
+      renderItem={renderCell}
       contentContainerStyle={margins}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"

@@ -13,7 +13,7 @@ function Message({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactE
         name={type === 'bad' ? 'alert-circle' : 'checkmark-circle'}
         tone={type === 'bad' ? 'bad' : 'good'}
       />
-      <Text variant="small" tone="page" className="shrink">
+      <Text variant="small" tone="page" className="shrink text-center">
         {text1}
       </Text>
     </View>

@@ -1,8 +1,8 @@
 import { livesIn, MAX_DONATION_QUANTITY, ownMunicipalityReason } from '@hometown-tax/contract';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { CampaignEntryRow } from '@/components/campaigns/CampaignEntryRow';
 import {
   Banner,
@@ -51,11 +51,11 @@ export function DonateForm({
       : identity && livesIn(identity.address, gift.municipality) && ownMunicipalityReason[format.language];
 
   const page = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (!startAtCard) return;
-    const afterLayout = setTimeout(() => page.current?.scrollToEnd({ animated: false }), 50);
-    return () => clearTimeout(afterLayout);
-  }, [startAtCard]);
+  const goesToCard = useRef(startAtCard);
+  function showCardOnce({ nativeEvent }: LayoutChangeEvent): void {
+    if (goesToCard.current) page.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    goesToCard.current = false;
+  }
 
   return (
     <FormScreen
@@ -91,7 +91,9 @@ export function DonateForm({
       <Section title={t('form.deduction')}>
         <CheckboxField name="oneStopRequested" label={t('form.oneStop')} detail={t('form.oneStopHint')} />
       </Section>
-      <CardSection options={options} />
+      <View onLayout={showCardOnce}>
+        <CardSection options={options} />
+      </View>
     </FormScreen>
   );
 }
