@@ -7,7 +7,7 @@ import { type Problem, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { users } from '../../subjects/accounts/tables';
 import { municipalityIdOf } from '../../subjects/catalogue/municipalities';
-import { donations } from '../../subjects/donations/tables';
+import { type DonationRow, donations } from '../../subjects/donations/tables';
 import { recordAudit } from '../../subjects/operations/audit';
 
 const MAX_ROWS = 50_000;
@@ -40,7 +40,17 @@ const lostInShiftJis = (receiptNo: unknown): Problem =>
     en: `Donation ${receiptNo} has a character that Shift_JIS lacks. Export as UTF-8.`,
   })({ field: 'encoding' });
 
-const selectGifts = ({ db }: Services, municipalityId: string, from: string, to: string) =>
+type ReportedDonation = Pick<
+  DonationRow,
+  'receiptNo' | 'paidAt' | 'amount' | 'giftTitle' | 'quantity' | 'parties' | 'oneStopRequested'
+> & { wrappedKey: Uint8Array | null };
+
+const selectDonations = (
+  { db }: Services,
+  municipalityId: string,
+  from: string,
+  to: string,
+): Promise<ReportedDonation[]> =>
   db
     .select({
       receiptNo: donations.receiptNo,
@@ -67,7 +77,7 @@ const selectGifts = ({ db }: Services, municipalityId: string, from: string, to:
 
 type Cells = (string | number | null | undefined)[];
 
-function cellsOf({ vault }: Services, row: Awaited<ReturnType<typeof selectGifts>>[number]): Cells {
+function cellsOf({ vault }: Services, row: ReportedDonation): Cells {
   const given = [row.receiptNo, row.paidAt && japanDay(row.paidAt), row.amount, row.giftTitle, row.quantity];
   if (!row.wrappedKey || !row.parties)
     return [...given, ...Array<string>(7).fill(''), '寄付者データ削除済み'];
@@ -91,7 +101,12 @@ function cellsOf({ vault }: Services, row: Awaited<ReturnType<typeof selectGifts
 /** In Japanese whatever the console's language, since its readers are the municipality's staff. */
 export const donorReportRoute = handle(exportDonorReport, async ({ services, operator, query }) => {
   const { municipalityCode, from, to, encoding } = query;
-  const rows = await selectGifts(services, await municipalityIdOf(services.db, municipalityCode), from, to);
+  const rows = await selectDonations(
+    services,
+    await municipalityIdOf(services.db, municipalityCode),
+    from,
+    to,
+  );
   if (rows.length > MAX_ROWS) throw tooManyRows({ field: 'to' });
 
   const lines: Cells[] = [header];
