@@ -207,7 +207,7 @@ describe('after shipping', () => {
       state: 'delivered',
       timeline: [{ status: 'shipped' }, { status: 'delivered' }],
     });
-    expect(await notificationsOf(donor)).toHaveLength(2);
+    expect(await notificationsOf(donor)).toMatchObject([{ title: 'You received your gift' }, {}]);
   });
 
   test('a reported problem reaches the operator once, and can be answered with a replacement', async () => {

@@ -122,6 +122,16 @@ export const lastHoldDayMessage = (holdUntil: string): Message => ({
   tone: 'urgent',
 });
 
+/** The donor has just said so themselves, so it is listed and not pushed. */
+export const receivedMessage: Message = {
+  title: { ja: '返礼品の受け取りを記録しました', en: 'You received your gift' },
+  body: {
+    ja: 'よろしければ、ご感想をレビューでお聞かせください。',
+    en: 'Tell other donors about it in a review.',
+  },
+  tone: 'good',
+};
+
 export const deskMessages = {
   cancelApproved: {
     title: { ja: '寄付のキャンセルが完了しました', en: 'Your donation was cancelled' },

@@ -2,7 +2,7 @@ import type { Wording } from '@hometown-tax/contract';
 import type { Notice } from '../../subjects/notifications/notify';
 import type { KnownEvent, ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { isMilestone, type Journey } from '../../subjects/shipments/rules/journey';
-import { eventMessage, overtakenEventMessage, type Message } from './messages';
+import { eventMessage, overtakenEventMessage, receivedMessage, type Message } from './messages';
 import type { ShipmentRecord } from './records';
 
 function titleFor(title: Wording, parcel: ParcelRecord | undefined): Wording {
@@ -43,7 +43,9 @@ export function eventNotices(
     if (told.some((other) => isSameNews(other, event))) continue;
     told.push(event);
     const key = `event:${event.id}`;
-    if (journey.current && isSameNews(journey.current, event)) {
+    if (event.source === 'donor') {
+      notices.push({ ...noticeOf(record, parcel, key, receivedMessage), push: false });
+    } else if (journey.current && isSameNews(journey.current, event)) {
       const message = eventMessage(event.status, {
         temperature: parcel.temperature,
         holdUntil: journey.holdUntil,
