@@ -42,15 +42,28 @@ export function pageOf<Row>(
 
 const timeAndId = z.tuple([instant, id]);
 
+function pastCursor(
+  page: string | undefined,
+  time: PgColumn,
+  key: PgColumn,
+  direction: SQL,
+): SQL | undefined {
+  const at = readCursor(page, timeAndId);
+  return at && sql`(${time}, ${key}) ${direction} (${at[0].toISOString()}::timestamptz, ${at[1]}::uuid)`;
+}
+
+/** The rows still to come in an oldest-first list, or undefined on its first page. */
+export const laterThanPage = (page: string | undefined, time: PgColumn, key: PgColumn): SQL | undefined =>
+  pastCursor(page, time, key, sql`>`);
+
 /** The clauses of a newest-first list. Pass its rows to `pageOf` with `(row) => [row.createdAt, row.id]`. */
 export function newestFirst(
   page: string | undefined,
   time: PgColumn,
   key: PgColumn,
 ): { where: SQL | undefined; orderBy: SQL[]; limit: number } {
-  const after = readCursor(page, timeAndId);
   return {
-    where: after && sql`(${time}, ${key}) < (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`,
+    where: pastCursor(page, time, key, sql`<`),
     orderBy: [desc(time), desc(key)],
     limit: PAGE_SIZE + 1,
   };

@@ -1,8 +1,7 @@
-import { id, instant, type List, PAGE_SIZE } from '@hometown-tax/contract';
-import { and, asc, eq, exists, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { type List, PAGE_SIZE } from '@hometown-tax/contract';
+import { and, asc, eq, exists, getTableColumns, isNotNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database';
-import { pageOf, readCursor } from '../../platform/paging';
+import { laterThanPage, pageOf } from '../../platform/paging';
 import { parcels } from '../../subjects/shipments/tables';
 import type { Progress } from './schedule';
 import { type DeletionRequest, deletionRequests } from './tables';
@@ -36,9 +35,6 @@ export async function pageOfRequests(
   page: string | undefined,
   only?: SQL,
 ): Promise<List<PendingRequest>> {
-  const after = readCursor(page, z.tuple([instant, id]));
-  const later =
-    after &&
-    sql`(${deletionRequests.requestedAt}, ${deletionRequests.id}) > (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`;
+  const later = laterThanPage(page, deletionRequests.requestedAt, deletionRequests.id);
   return pageOf(await selectRequests(db, and(only, later)), (row) => [row.requestedAt, row.id]);
 }

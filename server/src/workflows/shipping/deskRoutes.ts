@@ -1,7 +1,5 @@
 import {
   getDeskParcel,
-  id,
-  instant,
   listAttentionItems,
   PAGE_SIZE,
   resendParcel,
@@ -10,9 +8,9 @@ import {
   type attentionItem,
 } from '@hometown-tax/contract';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { handle } from '../../platform/http';
-import { pageOf, readCursor } from '../../platform/paging';
+import { laterThanPage, pageOf } from '../../platform/paging';
 import type { Services } from '../../platform/services';
 import { users } from '../../subjects/accounts/tables';
 import { donations } from '../../subjects/donations/tables';
@@ -54,10 +52,7 @@ async function openItems(
 }
 
 const listItems = handle(listAttentionItems, async ({ services, query }) => {
-  const after = readCursor(query.page, z.tuple([instant, id]));
-  const rest =
-    after &&
-    sql`(${attentionItems.createdAt}, ${attentionItems.id}) > (${after[0].toISOString()}::timestamptz, ${after[1]}::uuid)`;
+  const rest = laterThanPage(query.page, attentionItems.createdAt, attentionItems.id);
   return pageOf(await openItems(services, rest), (item) => [item.createdAt, item.id]);
 });
 
