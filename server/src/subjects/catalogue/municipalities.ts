@@ -3,13 +3,13 @@ import { GIFT_COUNT_CAP, type List, type ListedMunicipality, type Prefecture } f
 import { and, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db, Tx } from '../../platform/database';
+import { upsertRows } from '../../platform/database/bulk';
 import { newestFirst, pageOf, readCursor } from '../../platform/paging';
 import { found, problem } from '../../platform/problems';
 import { municipalityPlaces, prefecturePlaces } from './places';
 import { fold } from './search/fold';
 import { indexGifts } from './search/indexGifts';
 import { gifts, municipalities, type MunicipalityRow } from './tables';
-import { upsertRows } from './upsertRows';
 
 const PAGE_SIZE = 50;
 const REINDEX_BATCH = 1000;

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { shippingWindowFromText, yen, type GiftFields } from '@hometown-tax/contract';
 import { inArray, or } from 'drizzle-orm';
 import { isUniqueViolation, type Tx } from '../../platform/database';
+import { upsertRows } from '../../platform/database/bulk';
 import { found, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { unknownMunicipality } from './municipalities';
 import { requirePictures } from './pictures';
 import { indexGifts } from './search/indexGifts';
 import { gifts, municipalities, type GiftRow } from './tables';
-import { upsertRows } from './upsertRows';
 
 export type NewGift = GiftFields & { id?: undefined; demo?: boolean };
 /** Fields that are left out keep their values. */

@@ -1,8 +1,8 @@
 import type { AttentionKind } from '@hometown-tax/contract';
 import { and, inArray, isNull, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
+import { insertMany } from '../../platform/database/bulk';
 import type { Services } from '../../platform/services';
-import { insertMany } from './bulk';
 import { attentionItems, type AttentionRow } from './tables';
 
 export type NewAttentionItem = Pick<AttentionRow, 'kind' | 'userId' | 'donationId'> &

@@ -9,13 +9,13 @@ import {
 } from '@hometown-tax/contract';
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
+import { isAnyOf } from '../../platform/database/bulk';
 import { handle } from '../../platform/http';
 import { laterThanPage, pageOf } from '../../platform/paging';
 import type { Services } from '../../platform/services';
 import { users } from '../../subjects/accounts/tables';
 import { donations } from '../../subjects/donations/tables';
 import { recordAudit } from '../../subjects/operations/audit';
-import { isAnyOf } from '../../subjects/shipments/bulk';
 import { canResend } from '../../subjects/shipments/rules/parcelState';
 import { attentionItems, eventRetractions, parcels } from '../../subjects/shipments/tables';
 import { summaryView, trackedView } from '../../subjects/shipments/views';

@@ -1,11 +1,11 @@
 import { addShipmentEvent, isPaid, retractShipmentEvent, updateParcels } from '@hometown-tax/contract';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../platform/database';
+import { isAnyOf } from '../../platform/database/bulk';
 import { handle } from '../../platform/http';
 import { found, notFound, Problem } from '../../platform/problems';
 import { donations } from '../../subjects/donations/tables';
 import { notify } from '../../subjects/notifications/notify';
-import { isAnyOf } from '../../subjects/shipments/bulk';
 import { journeyOfParcel, standingEvents } from '../../subjects/shipments/parcelRecords';
 import { eventRetractions, parcels, shipmentEvents } from '../../subjects/shipments/tables';
 import { operatorDonationReply } from '../donating/donationReply';

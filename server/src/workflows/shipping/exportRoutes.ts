@@ -13,12 +13,12 @@ import {
 } from '@hometown-tax/contract';
 import { and, count, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
+import { isAnyOf } from '../../platform/database/bulk';
 import { handle } from '../../platform/http';
 import { newestFirst, pageOf, readCursor } from '../../platform/paging';
 import { found } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { recordAudit } from '../../subjects/operations/audit';
-import { isAnyOf } from '../../subjects/shipments/bulk';
 import { isExportable, parcelExports, parcels } from '../../subjects/shipments/tables';
 import { labelFile, labelsOf } from './exportFile';
 import { recordEventsOn } from './recordEvents';

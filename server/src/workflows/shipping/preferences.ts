@@ -6,13 +6,13 @@ import {
   type ParcelPreferences,
 } from '@hometown-tax/contract';
 import type { Db, Tx } from '../../platform/database';
+import { isAnyOf, updateMany } from '../../platform/database/bulk';
 import type { Donor } from '../../platform/http';
 import { found } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import type { DonorKey } from '../../platform/vault';
 import { findAddress } from '../../subjects/accounts/addresses';
 import { raiseAttention, settleAttention, type NewAttentionItem } from '../../subjects/shipments/attention';
-import { isAnyOf, updateMany } from '../../subjects/shipments/bulk';
 import { isWithSupplier } from '../../subjects/shipments/rules/parcelState';
 import { attentionItems, parcels, type ParcelRow } from '../../subjects/shipments/tables';
 

@@ -1,10 +1,10 @@
 import { startOfJapanDay, type AttentionKind, type ParcelStatus } from '@hometown-tax/contract';
 import type { Tx } from '../../platform/database';
+import { isAnyOf, updateMany } from '../../platform/database/bulk';
 import type { Services } from '../../platform/services';
 import { donations } from '../../subjects/donations/tables';
 import { notify, type Notice } from '../../subjects/notifications/notify';
 import { raiseAttention, settleAttention, type NewAttentionItem } from '../../subjects/shipments/attention';
-import { isAnyOf, updateMany } from '../../subjects/shipments/bulk';
 import { standingEvents, type ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { hasShipped, journeyOf } from '../../subjects/shipments/rules/journey';
 import { donationStateOf } from '../../subjects/shipments/rules/parcelState';

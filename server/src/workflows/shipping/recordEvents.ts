@@ -1,9 +1,9 @@
 import type { EventOutcome } from '@hometown-tax/contract';
 import type { Tx } from '../../platform/database';
+import { insertMany } from '../../platform/database/bulk';
 import { Problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { raiseAttention } from '../../subjects/shipments/attention';
-import { insertMany } from '../../subjects/shipments/bulk';
 import { shipmentEvents } from '../../subjects/shipments/tables';
 import { takeReport, type EventReport, type Intake } from './intake';
 import { reconcile } from './reconcile';

@@ -1,6 +1,7 @@
 import type { DonationState } from '@hometown-tax/contract';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Db, Tx } from '../../platform/database';
+import { isAnyOf } from '../../platform/database/bulk';
 import type { Donor } from '../../platform/http';
 import { found } from '../../platform/problems';
 import type { Services } from '../../platform/services';
@@ -8,7 +9,6 @@ import type { DonorKey } from '../../platform/vault';
 import { lockDonor } from '../../subjects/accounts/donors';
 import { users } from '../../subjects/accounts/tables';
 import { donations } from '../../subjects/donations/tables';
-import { isAnyOf } from '../../subjects/shipments/bulk';
 import { parcelRecordsOf, type ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { parcels } from '../../subjects/shipments/tables';
 

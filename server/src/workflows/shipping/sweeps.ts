@@ -1,10 +1,10 @@
 import { DAY_MS, japanDay } from '@hometown-tax/contract';
 import { and, isNull, lt, lte, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
+import { updateMany } from '../../platform/database/bulk';
 import type { Sweep } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { notify } from '../../subjects/notifications/notify';
-import { updateMany } from '../../subjects/shipments/bulk';
 import type { ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { parcels, shipmentImports } from '../../subjects/shipments/tables';
 import { lastHoldDayMessage } from './messages';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { rawStatement, type Tx } from '../../../platform/database';
+import { upsertRows } from '../../../platform/database/bulk';
 import { giftSearch, type GiftRow, type MunicipalityRow } from '../tables';
-import { upsertRows } from '../upsertRows';
 import { termsOfGift } from './giftTerms';
 import { keysOfGift } from './lookupKeys';
 
