@@ -1,4 +1,4 @@
-import { createAddress, listGifts } from '@hometown-tax/contract';
+import { createAddress, listGifts, updateAccount } from '@hometown-tax/contract';
 import type { Page } from '@playwright/test';
 import { button, field, signInWith } from '../auth/helpers';
 import { expect, expectAccessible, test } from '../support';
@@ -86,8 +86,18 @@ test.describe('a server that goes away', () => {
   }) => {
     const page = await openApp({ donor, path: 'profile' });
     await field(page, 'Display name').fill('Momo');
-    await server.stop();
+    // It goes away with the save on its way. Any sooner, and the app may notice and disable the button.
+    await page.route(
+      (url) => url.pathname === updateAccount.path,
+      async (route) => {
+        if (route.request().method() === updateAccount.method) await server.stop();
+        await route.continue();
+      },
+    );
+    const lost = page.waitForEvent('requestfailed', (request) => request.method() === updateAccount.method);
     await button(page, 'Save').click();
+    await lost;
+    await page.unrouteAll();
     await expect(banner(page)).toBeVisible();
     await expect(button(page, 'Save')).toBeDisabled();
 

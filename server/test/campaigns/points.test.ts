@@ -10,7 +10,7 @@ import {
   spendDonorPoints,
 } from '@hometown-tax/contract';
 import { describe, expect, it } from 'vitest';
-import { grantPoints, reversePoints } from '../../src/subjects/campaigns/points';
+import { grantPoints, lockEntriesInForce, reversePoints } from '../../src/subjects/campaigns/points';
 import { createCampaign, enter } from '../support/campaigns';
 import { createGift } from '../support/catalogue';
 import { CARDS, donate, donateAndPay, pay } from '../support/donations';
@@ -71,13 +71,13 @@ describe('granting', () => {
     const donation = await donate(donor, await giftOf(10_000));
     const { entry, endAt } = await donor.call(getCampaign, { params: donor.campaign });
     const grantAt = (time, offsetMs) =>
-      server.services.transaction((tx) =>
-        grantPoints(server.services, tx, {
-          userId: donor.id,
-          donationId: donation.id,
-          amount: 10_000,
-          paidAt: new Date(Date.parse(time) + offsetMs),
-        }),
+      server.services.transaction(async (tx) =>
+        grantPoints(
+          server.services,
+          tx,
+          { userId: donor.id, donationId: donation.id, amount: 10_000 },
+          await lockEntriesInForce(tx, donor.id, new Date(Date.parse(time) + offsetMs)),
+        ),
       );
 
     expect(await grantAt(entry.enteredAt, -1)).toBeNull();

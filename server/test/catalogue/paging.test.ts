@@ -39,7 +39,7 @@ beforeAll(async () => {
     );
     for (const { giftId, sales } of model) {
       for (let sale = 0; sale < sales; sale += 1)
-        await countSale(tx, { giftId, paidAt: services.clock.now(), change: 1 });
+        countSale(tx, { giftId, paidAt: services.clock.now(), change: 1 });
     }
   });
   await server.query('analyze');

@@ -10,7 +10,7 @@ const server = useServer({ now: '2027-06-15T12:00:00+09:00' });
 
 const save = (entries) => server.services.transaction((tx) => saveGifts(server.services, tx, entries));
 const count = (gift, change, paidAt = server.services.clock.now()) =>
-  server.services.transaction((tx) => countSale(tx, { giftId: gift.id, paidAt, change }));
+  server.services.transaction(async (tx) => countSale(tx, { giftId: gift.id, paidAt, change }));
 const titles = async (category) =>
   (await server.guest.call(getRanking, { query: { category } })).items.map(({ title }) => title);
 

@@ -1,6 +1,6 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
-interface Rows<Row> {
+export interface Rows<Row> {
   rows: Row[];
 }
 
@@ -23,6 +23,8 @@ export type Db = Omit<PgDatabase<RowsResult>, 'transaction'> & {
 export type Tx = Db & {
   /** Runs once the transaction has committed, and never after a rollback. */
   afterCommit(action: () => void): void;
+  /** Sends a statement that nobody need wait for. It runs in its turn, and if it fails so does the transaction. */
+  queue<Row>(query: DriverQuery): Promise<Rows<Row>>;
 };
 
 export type Transaction = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;

@@ -3,7 +3,8 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { isLoopback } from '../loopback';
 import { StartupError } from '../startupError';
-import { type Database, type Db, type DriverQuery, errorCodeOf, type Tx } from './connection';
+import { type Database, type Db, type DriverQuery, errorCodeOf } from './connection';
+import { openScope } from './transactionScope';
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
@@ -19,10 +20,23 @@ export function securedDatabaseUrl(databaseUrl: string): string {
   return url.href;
 }
 
-const handleOn = (client: pg.Pool | pg.PoolClient): Db =>
-  Object.assign(drizzle({ client }), {
+const handleOn = (client: Pick<pg.Pool, 'query'>): Db =>
+  Object.assign(drizzle({ client: client as pg.Pool }), {
     driverQuery: (query: DriverQuery) => client.query(query),
   }) as unknown as Db;
+
+/** Statements started in one turn of the event loop leave in one packet, and so share a round trip. */
+function sendingTogether(client: pg.PoolClient): Pick<pg.Pool, 'query'> {
+  const socket = (client as unknown as pg.Client).connection.stream;
+  const query = (config: pg.QueryConfig, values?: unknown[]): Promise<unknown> => {
+    if (!socket.writableCorked) {
+      socket.cork();
+      process.nextTick(() => socket.uncork());
+    }
+    return client.query(config, values);
+  };
+  return { query: query as pg.Pool['query'] };
+}
 
 export async function openPostgres(
   databaseUrl: string,
@@ -36,6 +50,7 @@ export async function openPostgres(
     // Prepared statements live as long as their connection.
     idleTimeoutMillis: 600_000,
     keepAlive: true,
+    pipeline: true,
     // Compiling a plan takes longer than any of our queries runs.
     options: '-c jit=off',
   });
@@ -55,22 +70,23 @@ export async function openPostgres(
     db: handleOn(pool),
     async transaction(work) {
       const client = await pool.connect();
-      const actions: (() => void)[] = [];
-      const tx: Tx = Object.assign(handles.get(client) ?? handleOn(client), {
-        afterCommit: (action: () => void) => void actions.push(action),
-      });
-      handles.set(client, tx);
+      const handle = handles.get(client) ?? handleOn(sendingTogether(client));
+      handles.set(client, handle);
+      const { tx, queueDone, committed } = openScope(handle);
       let broken = false;
       try {
-        await client.query('begin');
+        void tx.queue({ text: 'begin' });
         const result = await work(tx);
+        const commit = tx.queue({ text: 'commit' }) as Promise<pg.QueryResult>;
+        await queueDone();
         // PostgreSQL answers a commit with a rollback if a statement failed and its error was caught.
-        if ((await client.query('commit')).command !== 'COMMIT')
-          throw new Error('The transaction had already failed');
-        for (const action of actions) action();
+        if ((await commit).command !== 'COMMIT') throw new Error('The transaction had already failed');
+        committed();
         return result;
       } catch (error) {
         await client.query('rollback').catch(() => (broken = true));
+        // A queued statement that failed is the cause of whatever failed after it.
+        await queueDone();
         throw error;
       } finally {
         client.release(broken);

@@ -1,6 +1,6 @@
 import { fillPlaceholders, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { Db } from './connection';
+import type { Db, DriverQuery, Rows, Tx } from './connection';
 
 type Values = Record<string, unknown>;
 
@@ -29,12 +29,23 @@ export function statement<Result>(
 
 const dialect = new PgDialect();
 
+export interface RawStatement<Row> {
+  (db: Db, values?: Values): Promise<Row[]>;
+  /** Runs it without waiting: it travels with the transaction's next statement, or with its commit. */
+  queue(tx: Tx, values: Values): Promise<Rows<Row>>;
+}
+
 /** As `statement`, for SQL that the query builder cannot say. Cast placeholders, and quote camelCase aliases. */
-export function rawStatement<Row>(query: SQL): (db: Db, values?: Values) => Promise<Row[]> {
+export function rawStatement<Row>(query: SQL): RawStatement<Row> {
   const name = nextName();
   const { sql: text, params } = dialect.sqlToQuery(query);
-  return async (db, values = {}) =>
-    (await db.driverQuery<Row>({ name, text, values: fillPlaceholders(params, values) })).rows;
+  const filled = (values: Values): DriverQuery => ({ name, text, values: fillPlaceholders(params, values) });
+  return Object.assign(
+    async (db: Db, values: Values = {}) => (await db.driverQuery<Row>(filled(values))).rows,
+    {
+      queue: (tx: Tx, values: Values) => tx.queue<Row>(filled(values)),
+    },
+  );
 }
 
 /** SQL that differs from call to call, planned afresh for its values. */

@@ -1,6 +1,6 @@
 import { type Access, type Language, wordedIn } from '@hometown-tax/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalidInput, notFound, problem, unauthenticated } from '../problems';
 import type { Services } from '../services';
 import { unsupportedType } from './errors';
@@ -71,6 +71,8 @@ export function mountRoute(
   { endpoint, handler }: Route,
 ): void {
   const { access, upload } = endpoint;
+  // Compiled at its first use, so that the server starts quickly and rare routes take no memory.
+  let replySchema: z.ZodType | undefined;
   app.route({
     method: endpoint.method,
     url: endpoint.path,
@@ -102,8 +104,9 @@ export function mountRoute(
         body: parseInput(endpoint.body, request.body ?? {}, language),
         file: upload && (request.body ?? Buffer.alloc(0)),
       } as never);
+      if (endpoint.reply === 'file') return sendFile(reply, answer as FileReply);
       // Parsing drops whatever the contract does not name, so a stray column never reaches a client.
-      return endpoint.reply === 'file' ? sendFile(reply, answer as FileReply) : endpoint.reply.parse(answer);
+      return (replySchema ??= z.compile(endpoint.reply)).parse(answer);
     },
   });
 }

@@ -8,10 +8,11 @@ export interface PaidDonation {
   userId: string;
   donationId: string;
   amount: number;
-  paidAt: Date;
 }
 
-const lockEntriesInForce = rawStatement<Earning & { id: string; campaignId: string }>(sql`
+type Entry = Earning & { id: string; campaignId: string };
+
+const selectEntriesInForce = rawStatement<Entry>(sql`
   select entry.id, campaign_id as "campaignId", earned_points as "earnedPoints",
     rate_bp as "rateBp", cap_points as "capPoints"
   from campaign_entries entry join campaigns on campaigns.id = entry.campaign_id
@@ -19,6 +20,10 @@ const lockEntriesInForce = rawStatement<Earning & { id: string; campaignId: stri
     and ${sql.placeholder('paidAt')}::timestamptz between greatest(start_at, entered_at) and end_at
   order by end_at, campaigns.id
   for update of entry`);
+
+/** The donor's entries that a payment at this time counts toward. */
+export const lockEntriesInForce = (tx: Tx, userId: string | null, paidAt: Date): Promise<Entry[]> =>
+  selectEntriesInForce(tx, { userId, paidAt });
 
 /** Adds the ledger row that `source` selects, unless its donation has one like it, and moves the entry's total with it. */
 const ledgerWrite = (source: SQL): ((db: Db, values: Record<string, unknown>) => Promise<unknown[]>) =>
@@ -46,9 +51,10 @@ const writeReversal = ledgerWrite(sql`
 export async function grantPoints(
   { clock }: Services,
   tx: Tx,
-  { userId, donationId, amount, paidAt }: PaidDonation,
+  { userId, donationId, amount }: PaidDonation,
+  lockedEntries: readonly Entry[],
 ): Promise<{ points: number; campaignEntryId: string } | null> {
-  const best = bestEarning(amount, await lockEntriesInForce(tx, { userId, paidAt }));
+  const best = bestEarning(amount, lockedEntries);
   if (!best || best.points === 0) return null;
   const { points, earning } = best;
   const written = await writeGrant(tx, {

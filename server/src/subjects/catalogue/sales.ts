@@ -22,11 +22,8 @@ const addSale = rawStatement(sql`
   on conflict (gift_id, week) do update set sales = gift_sales.sales + 1`);
 
 /** Counts a payment, or its cancellation, in the ranking of the week in which it was paid. */
-export async function countSale(
-  tx: Tx,
-  sale: { giftId: string; paidAt: Date; change: 1 | -1 },
-): Promise<void> {
-  await addSale(tx, { ...sale, week: weekOf(sale.paidAt) });
+export function countSale(tx: Tx, sale: { giftId: string; paidAt: Date; change: 1 | -1 }): void {
+  void addSale.queue(tx, { ...sale, week: weekOf(sale.paidAt) });
 }
 
 /** Last week stays, for a process whose clock has not yet reached Monday. */

@@ -14,16 +14,16 @@ const yearValue = sql`${sql.placeholder('year')}::smallint`;
 export const stateIn = (states: readonly string[]): SQL => sql.raw(`state in ('${states.join("', '")}')`);
 
 /** Every donation that counts for one donor and year, with its ticks. */
-export const countedDonations = (userId: SQLWrapper): SQL => sql`
+export const countedDonations = (userId: SQLWrapper, year = yearValue): SQL => sql`
   select given.*, coalesce(ticked.ticks, '{}') as ticks
   from (
     select id, municipality_id as "municipalityId", amount, false as elsewhere, state <> 'delivered' as "awaitingGift",
       (paid_at at time zone interval '+09:00')::date as "donatedOn", gift_title as title, null::bytea as note,
       receipt_no as "receiptNo", coalesce(one_stop_requested, false) as "oneStopRequested"
-    from donations where user_id = ${userId} and fiscal_year = ${yearValue} and ${stateIn(paidStates)}
+    from donations where user_id = ${userId} and fiscal_year = ${year} and ${stateIn(paidStates)}
     union all
     select id, municipality_id, amount, true, false, donated_on, null, note, null, false
-    from outside_donations where user_id = ${userId} and fiscal_year = ${yearValue}
+    from outside_donations where user_id = ${userId} and fiscal_year = ${year}
   ) given
   left join deduction_ticks ticked on ticked.user_id = ${userId} and ticked.donation_id = given.id`;
 
@@ -36,17 +36,17 @@ export interface LedgerRow {
 }
 
 /** One row for each of `donors`, which is a list of `(id)`: all that a year's standing is computed from. */
-const ledgersOf = (donors: SQL): SQL => sql`
+export const ledgersOf = (donors: SQL, year = yearValue): SQL => sql`
   select donor.id as "userId", plan.saved_limit as "savedLimit", coalesce(plan.files_return, false) as "filesReturn",
     plan.return_filed_at is not null as "returnFiled",
     (
       select coalesce(json_agg(entry), '[]')
       from (
-        select "municipalityId", amount, elsewhere, "awaitingGift", ticks from (${countedDonations(sql`donor.id`)}) counted
+        select "municipalityId", amount, elsewhere, "awaitingGift", ticks from (${countedDonations(sql`donor.id`, year)}) counted
       ) entry
     ) as donations
   from (${donors}) as donor (id)
-  left join deduction_plans plan on plan.user_id = donor.id and plan.fiscal_year = ${yearValue}`;
+  left join deduction_plans plan on plan.user_id = donor.id and plan.fiscal_year = ${year}`;
 
 export const ownLedger = ledgersOf(sql`select ${userIdValue}`);
 

@@ -72,16 +72,16 @@ const writeMove = rawStatement(sql`
   where id = ${value('id')}`);
 
 /** Moves a locked donation along the state table, and returns it as it now is. */
-export async function moveDonation(
+export function moveDonation(
   tx: Tx,
   donation: DonationRow,
   state: DonationState,
   particulars: Partial<Particulars>,
-): Promise<DonationRow> {
+): DonationRow {
   if (!canMoveDonation(donation.state, state)) throw new Error(`No way from ${donation.state} to ${state}`);
   const unpaidOnly = isUnpaid(state) ? {} : { payBy: null, unpaidSlot: null, refusalCode: null };
   const moved = { ...donation, ...particulars, ...unpaidOnly, state };
-  await writeMove(tx, moved);
+  void writeMove.queue(tx, moved);
   return moved;
 }
 

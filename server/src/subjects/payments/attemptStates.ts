@@ -27,7 +27,7 @@ const nextStatuses: Record<AttemptStatus, readonly AttemptStatus[]> = {
   refused: [],
   // A request that was held up on its way can still be charged after we voided it unseen.
   voided: ['paid', 'refund_due', 'refunded'],
-  // Hearing of its success again must not refund it. Only `undoPayment` does, when the donation is cancelled.
+  // Hearing of its success again must not refund it. Only `refunds.ts` does that.
   paid: [],
   refund_due: ['refunded'],
   refunded: [],

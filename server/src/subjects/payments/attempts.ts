@@ -6,7 +6,7 @@ import { attemptIsOpen, type AttemptRow, paymentAttempts } from './tables';
 
 const value = sql.placeholder;
 
-export type Attempt = Pick<AttemptRow, 'id' | 'donationId' | 'status' | 'createdAt'>;
+export type Attempt = Pick<AttemptRow, 'id' | 'userId' | 'donationId' | 'status' | 'createdAt'>;
 
 const writeMove = rawStatement(sql`
   update payment_attempts

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@hometown-tax/contract';
 import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { isUniqueViolation, rawStatement } from '../../platform/database';
+import { isUniqueViolation, rawStatement, type Tx } from '../../platform/database';
 import type { Donor } from '../../platform/http';
 import type { Sweep } from '../../platform/jobs/definitions';
 import { invalidInput, problem, unavailable } from '../../platform/problems';
@@ -70,19 +70,12 @@ export function replayOf<Reply>(
   return record?.reply ? (donor.key.open(record.reply) as Reply) : undefined;
 }
 
-// It does not wait for the disk: the outcome is safe already, and a reply lost in a crash is worked out again.
 const writeReply = rawStatement(sql`
   update idempotency_records set reply = ${value('reply')}
-  from set_config('synchronous_commit', 'off', true)
   where user_id = ${value('userId')} and key_hash = ${value('keyHash')} and reply is null`);
 
-export async function storeReply(
-  { db }: Services,
-  donor: Donor,
-  { keyHash }: RequestKey,
-  reply: unknown,
-): Promise<void> {
-  if (keyHash) await writeReply(db, { userId: donor.id, keyHash, reply: donor.key.seal(reply) });
+export function storeReply(tx: Tx, donor: Donor, { keyHash }: RequestKey, reply: unknown): void {
+  if (keyHash) void writeReply.queue(tx, { userId: donor.id, keyHash, reply: donor.key.seal(reply) });
 }
 
 /** Frees the key of an attempt that never reached the card. */

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
 import { defineJob } from '../../platform/jobs/definitions';
 import type { Services } from '../../platform/services';
@@ -20,6 +20,18 @@ export const refundCharge = defineJob<{ attemptId: string }>('refund', async (se
 export const queueRefund = ({ jobs }: Services, tx: Tx, attemptId: string): Promise<void> =>
   jobs.enqueue(tx, refundCharge, { attemptId });
 
+async function refundIfPaid(services: Services, tx: Tx, whichAttempt: SQL): Promise<void> {
+  const [charged] = await tx
+    .update(paymentAttempts)
+    .set({ status: 'refund_due' })
+    .where(and(whichAttempt, eq(paymentAttempts.status, 'paid')))
+    .returning({ id: paymentAttempts.id });
+  if (charged) await queueRefund(services, tx, charged.id);
+}
+
+export const refundAttempt = (services: Services, tx: Tx, attemptId: string): Promise<void> =>
+  refundIfPaid(services, tx, eq(paymentAttempts.id, attemptId));
+
 /** Refunds a cancelled donation's charge, and has an unresolved one voided at the next sweep. */
 export async function undoPayment(services: Services, tx: Tx, donationId: string): Promise<void> {
   const ofDonation = eq(paymentAttempts.donationId, donationId);
@@ -27,10 +39,5 @@ export async function undoPayment(services: Services, tx: Tx, donationId: string
     .update(paymentAttempts)
     .set({ checkAt: services.clock.now() })
     .where(and(ofDonation, attemptIsOpen));
-  const [charged] = await tx
-    .update(paymentAttempts)
-    .set({ status: 'refund_due' })
-    .where(and(ofDonation, eq(paymentAttempts.status, 'paid')))
-    .returning({ id: paymentAttempts.id });
-  if (charged) await queueRefund(services, tx, charged.id);
+  await refundIfPaid(services, tx, ofDonation);
 }

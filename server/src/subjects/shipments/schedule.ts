@@ -49,8 +49,8 @@ const withNoNews = (planned: PlannedParcel): ParcelRecord => ({
   events: [],
 });
 
-export async function addParcels(tx: Tx, planned: readonly PlannedParcel[]): Promise<ParcelRecord[]> {
-  await insertPlanned(tx, { rows: rowsAsJson(parcels, planned) });
+export function addParcels(tx: Tx, planned: readonly PlannedParcel[]): ParcelRecord[] {
+  void insertPlanned.queue(tx, { rows: rowsAsJson(parcels, planned) });
   return planned.map(withNoNews);
 }
 
@@ -68,11 +68,7 @@ export interface PaidDonation {
 }
 
 /** Schedules a donation's parcels as it is paid, in one statement. */
-export async function scheduleParcels(
-  { clock }: Services,
-  tx: Tx,
-  paid: PaidDonation,
-): Promise<DeliveryView> {
+export function scheduleParcels({ clock }: Services, tx: Tx, paid: PaidDonation): DeliveryView {
   const { donationId, userId, key, receiptNo, paidAt, addressId, address, gift } = paid;
   const preferences = key.seal<ParcelPreferences>({ address, addressId, timeSlot: 'any', awayPeriods: [] });
   const planned = dueDatesOf(gift.window ?? OPEN_WINDOW, gift.parcelCount, paidAt).map(
@@ -92,5 +88,5 @@ export async function scheduleParcels(
       updatedAt: paidAt,
     }),
   );
-  return deliveryView(await addParcels(tx, planned), key, clock.now());
+  return deliveryView(addParcels(tx, planned), key, clock.now());
 }

@@ -52,12 +52,12 @@ export async function cancelDonation(
     const outcome = await cancelParcels(services, tx, { id: donationId, userId, key }, cancellation);
     if (outcome !== 'cancelled') return outcome;
   }
-  await moveDonation(tx, donation, 'cancelled', { cancelledAt: services.clock.now(), cancelReason: reason });
+  moveDonation(tx, donation, 'cancelled', { cancelledAt: services.clock.now(), cancelReason: reason });
   await undoPayment(services, tx, donationId);
   if (paidAt) await reversePoints(services, tx, donationId);
   if (reason === 'operator') await notify(services, tx, [cancelledByOperator(donation, userId)]);
   await returnStock(tx, donation);
-  if (paidAt) await countSale(tx, { giftId, paidAt, change: -1 });
+  if (paidAt) countSale(tx, { giftId, paidAt, change: -1 });
   return 'cancelled';
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isPaid, type PaymentRequest } from '@hometown-tax/contract';
 import { and, eq, sql } from 'drizzle-orm';
-import { type Db, rawStatement, statement } from '../../platform/database';
+import { rawStatement, statement } from '../../platform/database';
 import { found, problem } from '../../platform/problems';
 import type { RateLimit } from '../../platform/rateLimits';
 import type { Services } from '../../platform/services';
@@ -13,7 +13,7 @@ import { donations } from '../../subjects/donations/tables';
 import { isOverdue } from '../../subjects/donations/timeLimit';
 import { type Attempt, openAttemptOf, toOpenAttempt } from '../../subjects/payments/attempts';
 import { CHARGE_TIMEOUT_MS, isInFlight, nextCheck } from '../../subjects/payments/attemptStates';
-import type { CardSource } from '../../subjects/payments/cardProcessor';
+import type { CapturedCharge, CardSource } from '../../subjects/payments/cardProcessor';
 import {
   recordKeyAfter,
   releaseKey,
@@ -28,7 +28,7 @@ import { askProcessor } from '../../subjects/payments/processor';
 import { idempotencyRecords, paymentAttempts } from '../../subjects/payments/tables';
 import { expireDonation } from './deadlines';
 import { type DonationReply, donationReply, present, type Reader } from './donationReply';
-import { resolveAttempt, settleAttempt } from './settleAttempt';
+import { recordPayment, resolveAttempt, settleAttempt } from './settleAttempt';
 
 const value = sql.placeholder;
 
@@ -102,18 +102,43 @@ async function startAttempt(
 ): Promise<Attempt | undefined> {
   const { donor, donationId, acknowledged, key } = payment;
   const now = services.clock.now();
-  const attempt: Attempt = { id: randomUUID(), donationId, status: 'sent', createdAt: now };
-  const values = { ...key, donationId, now, userId: donor.id, attemptId: attempt.id, reply: null };
-  const write = async (db: Db): Promise<Attempt | undefined> =>
-    (await writeAttempt(db, { ...values, checkAt: nextCheck('sent', now, now) })).length > 0
-      ? attempt
-      : undefined;
+  const attempt: Attempt = { id: randomUUID(), userId: donor.id, donationId, status: 'sent', createdAt: now };
+  const checkAt = nextCheck('sent', now, now);
+  const values = { ...key, donationId, now, checkAt, userId: donor.id, attemptId: attempt.id, reply: null };
+  if (acknowledged === undefined) return (await writeAttempt(services.db, values))[0] ? attempt : undefined;
 
-  if (acknowledged === undefined) return write(services.db);
+  const { written } = await services.transaction(async (tx) => {
+    await Promise.all([
+      lockDonor(tx, donor.id),
+      requireConfirmedWarnings(services, tx, { donor, donation, acknowledged }),
+    ]);
+    return { written: writeAttempt.queue(tx, values) };
+  });
+  return (await written).rows[0] ? attempt : undefined;
+}
+
+/** The donation as it stands, which is kept for a repeat of the request once there is an outcome. */
+async function currentReply(services: Services, payment: Payment): Promise<DonationReply> {
+  const reply = await donationReply(services, services.db, payment);
+  if (reply.state !== 'pending_payment') {
+    await services.transaction(async (tx) => storeReply(tx, payment.donor, payment.key, reply));
+  }
+  return reply;
+}
+
+/** Undefined if something else recorded the charge first, or it came too late. */
+function replyToCapture(
+  services: Services,
+  payment: Payment,
+  attempt: Attempt,
+  captured: CapturedCharge,
+): Promise<DonationReply | undefined> {
   return services.transaction(async (tx) => {
-    await lockDonor(tx, donor.id);
-    await requireConfirmedWarnings(services, tx, { donor, donation, acknowledged });
-    return write(tx);
+    const paid = await recordPayment(services, tx, attempt, captured);
+    if (!paid) return undefined;
+    const reply = present(paid, payment, paid.parties);
+    storeReply(tx, payment.donor, payment.key, reply);
+    return reply;
   });
 }
 
@@ -135,10 +160,14 @@ async function charge(
     language,
   };
   const outcome = await askProcessor(services, CHARGE_TIMEOUT_MS, (processor) => processor.charge(request));
-  const paid = await settleAttempt(services, attempt, outcome ?? { status: 'pending' });
-  if (!paid) return donationReply(services, services.db, payment);
+  if (outcome?.status !== 'paid') {
+    await settleAttempt(services, attempt, outcome ?? { status: 'pending' });
+    return currentReply(services, payment);
+  }
+  const reply = await replyToCapture(services, payment, attempt, outcome);
+  if (!reply) return currentReply(services, payment);
   await services.limiter.refund(paymentAttemptLimit, donor.id);
-  return present(paid, payment);
+  return reply;
 }
 
 /** Undefined once the attempt is closed. A repeat of the request that made it never voids it. */
@@ -152,7 +181,7 @@ async function awaitAttempt(
   const open = await openAttemptOf(services.db, payment.donationId);
   if (!open) return undefined;
   if (isInFlight(open, services.clock.now())) throw inProgress({ retryAfterSeconds: 1 });
-  return donationReply(services, services.db, payment);
+  return currentReply(services, payment);
 }
 
 async function tryToPay(services: Services, payment: Payment): Promise<DonationReply | undefined> {
@@ -163,17 +192,14 @@ async function tryToPay(services: Services, payment: Payment): Promise<DonationR
   if (replay) return replay;
 
   if (donation.state === 'cancelled') throw closed();
-  let reply: DonationReply | undefined;
-  if (isPaid(donation.state)) reply = await donationReply(services, services.db, payment);
-  else if (record && keyIsUnused) await releaseKey(services, record);
+  if (isPaid(donation.state)) return currentReply(services, payment);
+  if (record && keyIsUnused) await releaseKey(services, record);
   else if (openAttempt && (!record || record.attemptId === openAttempt.id)) {
-    reply = await awaitAttempt(services, payment, openAttempt, record !== null);
-  } else if (record) reply = await donationReply(services, services.db, payment);
+    return awaitAttempt(services, payment, openAttempt, record !== null);
+  } else if (record) return currentReply(services, payment);
   else if (isOverdue(donation, services.clock.now())) await expireDonation(services, donationId);
-  else reply = await charge(services, payment, donation);
-
-  if (reply && reply.state !== 'pending_payment') await storeReply(services, donor, key, reply);
-  return reply;
+  else return charge(services, payment, donation);
+  return undefined;
 }
 
 export function payForDonation(

@@ -33,7 +33,7 @@ export async function resend(
     createdAt: now,
     updatedAt: now,
   };
-  await addParcels(tx, [replacement]);
+  addParcels(tx, [replacement]);
   await tx
     .update(parcels)
     .set({
