@@ -3,6 +3,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { type Db, onlyRow, rawStatement } from '../../platform/database';
 import type { Donor } from '../../platform/http';
 import type { DonorKey, Sealed } from '../../platform/vault';
+import { giftIsAwaited } from '../shipments/awaited';
 import { type Choices, type Counted, type Standing, standingOf } from './standing';
 
 export type KeyedDonor = Pick<Donor, 'id' | 'key'>;
@@ -17,7 +18,7 @@ export const stateIn = (states: readonly string[]): SQL => sql.raw(`state in ('$
 export const countedDonations = (userId: SQLWrapper, year = yearValue): SQL => sql`
   select given.*, coalesce(ticked.ticks, '{}') as ticks
   from (
-    select id, municipality_id as "municipalityId", amount, false as elsewhere, state <> 'delivered' as "awaitingGift",
+    select id, municipality_id as "municipalityId", amount, false as elsewhere, ${giftIsAwaited} as "awaitingGift",
       (paid_at at time zone interval '+09:00')::date as "donatedOn", gift_title as title, null::bytea as note,
       receipt_no as "receiptNo", coalesce(one_stop_requested, false) as "oneStopRequested"
     from donations where user_id = ${userId} and fiscal_year = ${year} and ${stateIn(paidStates)}

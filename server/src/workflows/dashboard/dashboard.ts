@@ -1,16 +1,10 @@
-import {
-  type Dashboard,
-  getDashboard,
-  japanDay,
-  japanYear,
-  paidStates,
-  unpaidStates,
-} from '@hometown-tax/contract';
+import { type Dashboard, getDashboard, japanDay, japanYear, unpaidStates } from '@hometown-tax/contract';
 import { sql } from 'drizzle-orm';
 import { onlyRow, rawStatement } from '../../platform/database';
 import { handle } from '../../platform/http';
 import { daysUntil, deadlineOf } from '../../subjects/deduction/calendar';
 import { type LedgerRow, ledgersOf, standingIn, stateIn, userIdValue } from '../../subjects/deduction/ledger';
+import { giftIsAwaited } from '../../subjects/shipments/awaited';
 import { municipalityCards } from './municipalityCards';
 
 type Overview = LedgerRow & { todos: Omit<Dashboard['todos'], 'deduction'> };
@@ -20,7 +14,7 @@ const selectOverviews = rawStatement<Overview>(sql`
   select ledger.*, (
     select json_build_object(
       'pay', count(*) filter (where ${stateIn(unpaidStates)}),
-      'awaitingGift', count(*) filter (where ${stateIn(paidStates.filter((state) => state !== 'delivered'))}),
+      'awaitingGift', count(*) filter (where ${giftIsAwaited}),
       'review', count(*) filter (
         where state = 'delivered' and (select id from reviews where donation_id = donations.id) is null))
     from donations where user_id = ${userIdValue}
