@@ -50,6 +50,23 @@ test('the first start prints an operator password that works', async () => {
   expect(status).toBe(200);
 });
 
+test('reset-operator replaces a forgotten password and ends its sessions', async () => {
+  const env = await scratchEnv();
+  const before = await spawnServer(env);
+  const { accessToken } = await before.guest.call(operatorLogIn, { body: OPERATOR });
+  await before.stop();
+  await expectSentence(runCommand(env, ['reset-operator']), /takes one argument/);
+  await expectSentence(runCommand(env, ['reset-operator', 'who@example.com']), `has: ${OPERATOR.email}.`);
+
+  const reset = runCommand(env, ['reset-operator', OPERATOR.email.toUpperCase()]);
+  expect(await reset.exited).toBe(0);
+  const [, email, password] = /Operator: (\S+) \/ (\S+)/.exec(reset.output());
+  const server = await running(env);
+  expect((await server.withToken(accessToken).send(listOperators)).status).toBe(401);
+  expect((await server.guest.send(operatorLogIn, { body: OPERATOR })).status).toBe(401);
+  expect((await server.guest.send(operatorLogIn, { body: { email, password } })).status).toBe(200);
+});
+
 test('shutdown finishes a request that is in flight', async () => {
   const server = await running(await scratchEnv());
   const body = JSON.stringify(OPERATOR);

@@ -1,6 +1,6 @@
 import { email } from '@hometown-tax/contract';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { statement } from '../../platform/database';
+import { type Database, statement } from '../../platform/database';
 import type { Operator } from '../../platform/http';
 import { hashPassword } from '../../platform/passwords';
 import type { Services } from '../../platform/services';
@@ -10,6 +10,8 @@ import { operators, operatorSessions } from './tables';
 
 /** One working day, on real time. */
 const SESSION_LIFE_MS = 8 * 3_600_000;
+
+const generatedPassword = (): string => newToken().slice(0, 16);
 
 /** Undefined if the email is taken. */
 export async function createOperator(
@@ -37,11 +39,30 @@ export async function ensureFirstOperator(services: Services): Promise<string[]>
     throw new StartupError('The first start in production needs OPERATOR_EMAIL and OPERATOR_PASSWORD.');
   }
   const address = email.parse(OPERATOR_EMAIL ?? 'operator@example.com');
-  const password = OPERATOR_PASSWORD ?? newToken().slice(0, 16);
+  const password = OPERATOR_PASSWORD ?? generatedPassword();
   await createOperator(services, address, password);
   return [
     `Operator: ${address} / ${OPERATOR_PASSWORD ? '(OPERATOR_PASSWORD)' : `${password} (shown only this once)`}`,
   ];
+}
+
+/** Ends the operator's sessions and returns their new password. Undefined if the email is nobody's. */
+export async function resetOperatorPassword(
+  { transaction }: Database,
+  address: string,
+): Promise<string | undefined> {
+  const password = generatedPassword();
+  const passwordHash = await hashPassword(password);
+  return transaction(async (tx) => {
+    const [reset] = await tx
+      .update(operators)
+      .set({ passwordHash })
+      .where(eq(operators.email, address))
+      .returning();
+    if (!reset) return undefined;
+    await tx.delete(operatorSessions).where(eq(operatorSessions.operatorId, reset.id));
+    return password;
+  });
 }
 
 export async function startOperatorSession({ db }: Services, operatorId: string): Promise<string> {
