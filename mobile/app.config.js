@@ -1,7 +1,7 @@
 const { colors } = require('tsx/cjs/api').require('../theme/tokens.ts', __filename);
 const { version } = require('./package.json');
 
-const { API_URL, APP_ID = 'com.example.hometowntax', GOOGLE_SERVICES_FILE } = process.env;
+const { API_URL, APP_ID = 'com.example.hometowntax', GOOGLE_SERVICES_FILE, WEB_BASE_URL } = process.env;
 if (API_URL && !API_URL.startsWith('https://')) throw new Error('API_URL must start with https://');
 
 const image = (name) => `./assets/images/${name}.png`;
@@ -60,6 +60,7 @@ module.exports = {
     ['expo-notifications', { icon: image('notification'), color: colors.accent }],
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
   ],
-  experiments: { baseUrl: '/app' },
+  // For the web export alone: iOS would copy the fonts to a folder `app`, which is its executable's name.
+  experiments: { baseUrl: WEB_BASE_URL },
   extra: { apiUrl: API_URL },
 };

@@ -4,14 +4,12 @@ import bold from '@/assets/fonts/NotoSansJP-Bold.ttf';
 import regular from '@/assets/fonts/NotoSansJP-Regular.ttf';
 import { Platform } from 'react-native';
 
-export const fontFamily = { regular: 'NotoSansJP-Regular', bold: 'NotoSansJP-Bold' } as const;
-
 // A browser shows text in its own font while these download.
 const source = (asset: number): FontSource =>
   Platform.OS === 'web' ? { uri: asset, display: FontDisplay.SWAP } : asset;
 
 export const bundledFonts: Record<string, FontSource> = {
-  [fontFamily.regular]: source(regular),
-  [fontFamily.bold]: source(bold),
+  'NotoSansJP-Regular': source(regular),
+  'NotoSansJP-Bold': source(bold),
   ...(Ionicons.font as Record<string, FontSource>),
 };

@@ -29,7 +29,7 @@ export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) return error;
   if (error instanceof SessionEnded) return localError('signedOut', 401);
   if (!isAxiosError(error)) return localError('unexpected');
-  if (!error.response) return localError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  if (!error.response) return localError(error.code === 'ERR_CANCELED' ? 'timeout' : 'offline');
   const { status, data } = error.response;
   const refusal = errorReply.safeParse(data);
   if (refusal.success) return { ...refusal.data.error, status };

@@ -16,8 +16,6 @@ export const http = axios.create({
   baseURL: apiOrigin ?? undefined,
   // Whatever a path holds, the request and its token go to the API's origin.
   allowAbsoluteUrls: false,
-  timeout: TIMEOUT_MS,
-  transitional: { clarifyTimeoutError: true },
 });
 
 export interface ApiRequest extends HttpRequest {
@@ -40,6 +38,8 @@ async function sendWith<Reply>(session: Credentials | null, request: ApiRequest)
     params,
     // Without a body, Android would still label the request as a form.
     data: data ?? (method === 'GET' || method === 'DELETE' ? undefined : {}),
+    // Android reports the end of axios's own `timeout` as a lost connection.
+    signal: AbortSignal.timeout(TIMEOUT_MS),
     responseType: asText ? 'text' : 'json',
     headers: {
       ...headers,

@@ -2,8 +2,9 @@ import { ANDROID_PUSH_CHANNEL, notificationTarget, registerDevice } from '@homet
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/i18n';
+import { secureStorage } from '../secureStorage';
 import { callServer } from './pushApi';
-import type { PushService } from './PushService';
+import type { PermissionState, PushService } from './PushService';
 
 // An open app shows its own banner, which works the same with or without a gateway.
 Notifications.setNotificationHandler({
@@ -15,6 +16,14 @@ Notifications.setNotificationHandler({
   }),
 });
 
+const ASKED = 'askedForPushes';
+
+async function permissionState(): Promise<PermissionState> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 and later say `denied` before they have asked, just as after a first refusal.
+  return status === 'denied' && canAskAgain && !(await secureStorage.read(ASKED)) ? 'undetermined' : status;
+}
+
 /** Asks for permission the first time. The token is APNs's or FCM's own, so Expo's push service is never called. */
 export async function requestPhoneToken(): Promise<string | undefined> {
   // Android asks for permission only once a channel exists.
@@ -23,10 +32,13 @@ export async function requestPhoneToken(): Promise<string | undefined> {
       name: i18n.t('notifications:title'),
       importance: Notifications.AndroidImportance.HIGH,
     });
-  const current = await Notifications.getPermissionsAsync();
-  const { granted } =
-    current.status === 'undetermined' ? await Notifications.requestPermissionsAsync() : current;
-  return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : undefined;
+  if ((await permissionState()) === 'undetermined') {
+    // Noted first, since the permission banner looks again as soon as the system's dialog closes.
+    await secureStorage.write(ASKED, 'yes');
+    await Notifications.requestPermissionsAsync();
+  }
+  if ((await permissionState()) !== 'granted') return undefined;
+  return String((await Notifications.getDevicePushTokenAsync()).data);
 }
 
 export const phonePush: PushService = {
@@ -56,5 +68,5 @@ export const phonePush: PushService = {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 
-  permissionState: async () => (await Notifications.getPermissionsAsync()).status,
+  permissionState,
 };

@@ -1,7 +1,7 @@
 import { getHealth } from '@hometown-tax/contract';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState as Foreground } from 'react-native';
-import type { AppDispatch, AppState, AppThunk } from '..';
+import type { AppState, AppThunk } from '..';
 import { defineQuery } from '../api';
 import { api } from '../api/api';
 import { listen } from '../listeners';
@@ -18,23 +18,21 @@ export const watchDevice = (): AppThunk<() => void> => (dispatch) => {
   const stopNetwork = NetInfo.addEventListener(({ isConnected }) =>
     dispatch(networkChanged(isConnected !== false)),
   );
-  const foreground = Foreground.addEventListener('change', (state) =>
-    dispatch(state === 'active' ? api.internalActions.onFocus() : api.internalActions.onFocusLost()),
-  );
+  const foreground = Foreground.addEventListener('change', (state) => {
+    // iOS tells an app in the background nothing of the network.
+    if (state === 'active') void NetInfo.refresh();
+    dispatch(state === 'active' ? api.internalActions.onFocus() : api.internalActions.onFocusLost());
+  });
   return () => {
     stopNetwork();
     foreground.remove();
   };
 };
 
-export function onReconnect(task: (dispatch: AppDispatch) => unknown): void {
-  listen({
-    predicate: (_action, now, before) => selectOffline(before) && !selectOffline(now),
-    effect: async (_action, { dispatch }) => void (await task(dispatch)),
-  });
-}
-
-onReconnect((dispatch) => dispatch(api.internalActions.onOnline()));
+listen({
+  predicate: (_action, now, before) => selectOffline(before) && !selectOffline(now),
+  effect: (_action, { dispatch }) => void dispatch(api.internalActions.onOnline()),
+});
 
 const serverIsAway = ({ connection }: AppState): boolean =>
   connection.hasNetwork && !connection.serverAnswers;

@@ -1,7 +1,6 @@
 import { useAppSelector } from '../hooks';
 import { selectOffline } from './connectionSlice';
 
-export { onReconnect } from './connection';
 export { defineWantedValues } from './wantedValues';
 
 /** True without a network, and while the server cannot be reached. */

@@ -1,5 +1,5 @@
-import { getGift, listGifts } from '@hometown-tax/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getGift, getHealth, getService, listGifts } from '@hometown-tax/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryOf } from '@/store/catalogue/search';
 import { answer, callsTo, drop, renderApp } from '../support';
 
@@ -25,6 +25,7 @@ async function openSearch() {
   await renderApp({ route: 'Search' });
   await screen.findByText(gift.title);
 }
+const loseServer = () => [listGifts, getHealth, getService].forEach((endpoint) => drop(endpoint));
 const keywordsSent = () => callsTo(listGifts).flatMap(({ query }) => query.q ?? []);
 
 test('a card shows the municipality, amount and stars', async () => {
@@ -59,7 +60,7 @@ test('a range typed backwards is explained, and kept', async () => {
 
 test('a search that cannot reach the server shows the saved ranking', async () => {
   await openSearch();
-  drop(listGifts);
+  loseServer();
   fireEvent.changeText(screen.getByLabelText('Keyword'), 'かに');
   expect(await screen.findByText(/Here is the saved ranking/)).toBeTruthy();
   expect(screen.getByText(gift.title)).toBeTruthy();
@@ -88,10 +89,11 @@ test.each([
 });
 
 test('offline with nothing saved, Search says so and does not keep asking', async () => {
-  drop(listGifts);
+  loseServer();
   await renderApp({ route: 'Search' });
   await screen.findByRole('button', { name: 'Retry' });
   const asked = callsTo(listGifts).length;
-  await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+  const probes = callsTo(getHealth).length;
+  await waitFor(() => expect(callsTo(getHealth).length).toBeGreaterThan(probes));
   expect(callsTo(listGifts)).toHaveLength(asked);
 });

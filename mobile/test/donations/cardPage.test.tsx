@@ -26,7 +26,7 @@ test("the processor's page opens privately over HTTPS, and hands its token back 
   const { result } = await openEntryPage();
   expect(webView().props).toMatchObject({
     incognito: true,
-    originWhitelist: ['https://*'],
+    originWhitelist: ['https://*', 'about:srcdoc'],
     source: { uri: apiUrl('/payments/pages/card-entry') },
   });
 
@@ -40,4 +40,12 @@ test('closing the page gives no token', async () => {
   const { result } = await openEntryPage();
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   expect(await result).toBeNull();
+});
+
+test('a page that fails to load can be tried again', async () => {
+  const { result } = await openEntryPage();
+  fireEvent(webView(), 'error');
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  arriveAt(`${apiUrl(CARD_RETURN_PATH)}#token=ours`);
+  expect((await result).get('token')).toBe('ours');
 });

@@ -10,7 +10,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { answer, callsTo, currentRoute, renderApp } from '../support';
+import { permissionState } from '@/services/push/devicePush';
+import { answer, callsTo, comeToFront, currentRoute, renderApp } from '../support';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
 
@@ -19,15 +20,20 @@ const target = { type: 'shipment', refId: DONATION_ID };
 const pushWith = (data) => ({
   request: { content: { title: 'Your gift has shipped', body: 'Follow it in the app.', data } },
 });
-const permission = (status) => ({ status, granted: status === 'granted' });
+const setPermission = (status, canAskAgain) =>
+  Notifications.getPermissionsAsync.mockResolvedValue({ status, canAskAgain });
+/** As the library's Kotlin and Swift report it: Android may ask twice, and never says `undetermined`. */
+const android = Platform.OS === 'android';
+const donorAnswers = (status) =>
+  Notifications.requestPermissionsAsync.mockImplementation(async () => setPermission(status, android));
 const registrations = () => callsTo(registerDevice).map(({ body }) => body);
 const listenerOf = (subscribe) => subscribe.mock.calls.at(-1)[0];
 const never = () => new Promise(() => undefined);
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Notifications.getPermissionsAsync.mockResolvedValue(permission('undetermined'));
-  Notifications.requestPermissionsAsync.mockResolvedValue(permission('granted'));
+  setPermission(android ? 'denied' : 'undetermined', true);
+  donorAnswers('granted');
   Notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'native-token' });
   answer(getPushDelivery, { gateway: true });
   answer(registerDevice, {});
@@ -40,7 +46,7 @@ beforeEach(() => {
 test("with a gateway, the phone asks for permission and registers the device's own token", async () => {
   await renderApp({ signedIn: true });
   await waitFor(() => expect(registrations()).toEqual([{ platform: Platform.OS, token: 'native-token' }]));
-  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(android ? 1 : 0);
   expect(callsTo(takeQueuedPushes)).toEqual([]);
 });
 
@@ -66,8 +72,29 @@ test('a build that can get no token falls back on the queue', async () => {
   await waitFor(() => expect(registrations()).toMatchObject([{ platform: 'local' }]));
 });
 
+test('a donor who refuses is not asked again, and is registered once the settings allow it', async () => {
+  donorAnswers('denied');
+  await renderApp({ route: 'Notifications', signedIn: true });
+  await waitFor(() => expect(callsTo(takeQueuedPushes)).toHaveLength(1));
+  await comeToFront();
+  await screen.findByRole('button', { name: 'Open settings' });
+  await waitFor(() => expect(callsTo(takeQueuedPushes)).toHaveLength(2));
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+
+  setPermission('granted', true);
+  await comeToFront();
+  await waitFor(() =>
+    expect(registrations().at(-1)).toEqual({ platform: Platform.OS, token: 'native-token' }),
+  );
+  expect(screen.queryByRole('button', { name: 'Open settings' })).toBeNull();
+});
+
+test('a phone that was never asked does not count as having refused', async () => {
+  expect(await permissionState()).toBe('undetermined');
+});
+
 test('a denied permission shows the banner that opens the settings, and the list still works', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue(permission('denied'));
+  setPermission('denied', false);
   const createdAt = '2027-06-15T03:00:00.000Z';
   const item = {
     ...target,

@@ -13,7 +13,19 @@ import { defineMutation, defineQuery } from '@/store/api';
 import { useAppDispatch } from '@/store/hooks';
 import { defineWantedValues } from '@/store/offline';
 import { forgetSession } from '@/store/session';
-import { answer, callsTo, closeApp, drop, keychain, refuse, renderPart, rows, setOffline } from '../support';
+import {
+  answer,
+  callsTo,
+  closeApp,
+  comeToFront,
+  drop,
+  keychain,
+  network,
+  refuse,
+  renderPart,
+  rows,
+  setOffline,
+} from '../support';
 
 const addresses = defineQuery(listAddresses, { offline: true });
 const places = defineQuery(lookUpPostalCode, { offline: true });
@@ -60,6 +72,29 @@ describe('the cache', () => {
     answer(listAddresses, { ...saved, items: [{ city: 'Nemuro' }] });
     await screen.findByText('Nemuro');
     expect(screen.queryByText("You're offline")).toBeNull();
+    expect(screen.getByRole('button', { name: 'Add' })).toBeEnabled();
+  });
+
+  test('a network that returned while the app was in the background is noticed', async () => {
+    await seeAddressesOnline();
+    await setOffline(true);
+    await screen.findByText("You're offline");
+    network.isConnected = true;
+    await comeToFront();
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Add' })).toBeEnabled());
+  });
+
+  test('a server that is silent for 15 seconds gives Retry, and does not count as offline', async () => {
+    const deadline = new AbortController();
+    const timeout = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(deadline.signal);
+    answer(listAddresses, () => new Promise((resolve) => deadline.signal.addEventListener('abort', resolve)));
+    await renderPart(<Addresses />, { signedIn: true });
+    await waitFor(() => expect(callsTo(listAddresses)).toHaveLength(1));
+    expect(timeout).toHaveBeenCalledWith(15_000);
+    timeout.mockRestore();
+    deadline.abort();
+
+    await screen.findByRole('button', { name: 'Retry' });
     expect(screen.getByRole('button', { name: 'Add' })).toBeEnabled();
   });
 

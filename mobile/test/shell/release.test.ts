@@ -58,6 +58,10 @@ test("the server's address reaches the app, and one that is not HTTPS stops the 
   expect(refused.stderr).toContain('API_URL must start with https://');
 });
 
+test("a phone's build does not take the web build's base path", () => {
+  expect(config.experiments.baseUrl).toBeUndefined();
+});
+
 test('the fonts, icons included, stay under 5 MB', () => {
   const folder = join(project, 'assets/fonts');
   const icons = join(

@@ -48,7 +48,7 @@ test('a refused refresh returns to being a guest, and says so', async () => {
 
 test.each([
   ['a lost connection', () => drop(refreshSession)],
-  ['a timeout', () => drop(refreshSession, 'ETIMEDOUT')],
+  ['a timeout', () => drop(refreshSession, 'ERR_CANCELED')],
   ['a busy server', () => refuse(refreshSession, 503, { code: 'busy', message: 'Busy.' })],
   ['a rate limit', () => refuse(refreshSession, 429, { code: 'slow_down', message: 'Wait.' })],
 ])('%s during a refresh signs nobody out', async (_name, fail) => {

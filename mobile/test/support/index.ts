@@ -1,3 +1,3 @@
-export { keychain, rows, setOffline } from './phone';
+export { comeToFront, keychain, network, rows, setOffline } from './phone';
 export { closeApp, currentRoute, renderApp, renderPart } from './render';
 export { answer, callsTo, donor, drop, Refusal, refuse } from './server';

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 export const keychain = new Map<string, string>();
 
@@ -14,7 +15,11 @@ export const secureStore = {
 };
 
 // A real SQLite, compiled to WebAssembly, behind the few calls of expo-sqlite that the app makes.
+let engine;
 let database;
+
+/** Ahead of the tests, since the app does without a database that is slow to open. */
+export const loadSqlite = async () => void (engine = await require('sql.js/dist/sql-wasm-inline.js')());
 
 export function rows(sql: string, params: unknown[] = []) {
   const [result] = database?.exec(sql, params) ?? [];
@@ -25,7 +30,7 @@ export function rows(sql: string, params: unknown[] = []) {
 
 export const sqlite = {
   openDatabaseAsync: jest.fn(async () => {
-    database = new (await require('sql.js/dist/sql-wasm-inline.js')()).Database();
+    database = new engine.Database();
     return {
       execAsync: async (sql: string) => void database.exec(sql),
       runAsync: async (sql: string, params: unknown[]) => void rows(sql, params),
@@ -40,6 +45,7 @@ const watchers = new Set<(state: typeof network) => void>();
 
 export const netInfo = {
   configure: jest.fn(),
+  refresh: async () => watchers.forEach((watcher) => watcher(network)),
   addEventListener(watcher: (state: typeof network) => void) {
     watchers.add(watcher);
     watcher(network);
@@ -50,8 +56,17 @@ export const netInfo = {
 /** Airplane mode: netinfo says so, and every call fails. */
 export async function setOffline(offline: boolean) {
   network.isConnected = !offline;
-  await act(async () => watchers.forEach((watcher) => watcher(network)));
+  await act(netInfo.refresh);
 }
+
+/** The app comes back from the background, or from a system dialog. */
+export const comeToFront = () =>
+  act(async () => {
+    const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+    calls.forEach(([event, listener], index) => {
+      if (event === 'change' && results[index].value.remove.mock.calls.length === 0) listener('active');
+    });
+  });
 
 export function resetPhone() {
   keychain.clear();

@@ -3,7 +3,7 @@ import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { http } from '@/services/http';
 import { network } from './phone';
 
-export interface ReceivedCall {
+interface ReceivedCall {
   method: string;
   url: string;
   query: Record<string, unknown>;
@@ -42,7 +42,7 @@ export const refuse = (endpoint: Endpoint, status: number, error: Refusal['error
   answer(endpoint, () => Promise.reject(new Refusal(status, error)));
 
 /** The call is lost on the network, or runs out of time. */
-export const drop = (endpoint: Endpoint, code: 'ERR_NETWORK' | 'ETIMEDOUT' = 'ERR_NETWORK') =>
+export const drop = (endpoint: Endpoint, code: 'ERR_NETWORK' | 'ERR_CANCELED' = 'ERR_NETWORK') =>
   answer(endpoint, () => Promise.reject(new AxiosError(code, code)));
 
 export const callsTo = (endpoint: Endpoint) => calls.filter((call) => matches(endpoint, call));
