@@ -3,6 +3,7 @@ import {
   getAccount,
   logIn,
   MINUTE_MS,
+  register,
   requestPasswordReset,
   resetPassword,
 } from '@hometown-tax/contract';
@@ -44,6 +45,28 @@ test('a mailed link sets a new password once, and signs every device out', async
   expect((await donor.send(getAccount)).status).toBe(401);
   expect(await signInStatus(donor.email, body.newPassword)).toBe(200);
   expect((await server.guest.refusal(resetPassword, { body })).code).toBe('reset_link_invalid');
+});
+
+test('a common password is refused wherever one is chosen, and the link stays good', async () => {
+  const donor = await server.signUp();
+  const token = await mailedToken(donor);
+  const refusals = [
+    await server.guest.refusal(register, {
+      body: { email: 'new@example.com', displayName: 'はなこ', password: 'Password1' },
+    }),
+    await donor.refusal(changePassword, {
+      body: { currentPassword: donor.password, newPassword: '１２３４５６７８' },
+    }),
+    await server.guest.refusal(resetPassword, { body: { token, newPassword: 'doraemon' } }),
+  ];
+  expect(refusals).toMatchObject(
+    ['password', 'newPassword', 'newPassword'].map((field) => ({
+      status: 422,
+      code: 'common_password',
+      field,
+    })),
+  );
+  await server.guest.call(resetPassword, { body: { token, newPassword: 'a-new-password' } });
 });
 
 test('a link expires after an hour', async () => {

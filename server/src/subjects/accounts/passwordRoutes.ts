@@ -1,5 +1,6 @@
 import { changePassword, requestPasswordReset, resetPassword } from '@hometown-tax/contract';
 import { and, eq, gt } from 'drizzle-orm';
+import { refuseCommonPassword } from '../../platform/commonPasswords';
 import type { Tx } from '../../platform/database';
 import { handle, type Route } from '../../platform/http';
 import { hashPassword } from '../../platform/passwords';
@@ -39,6 +40,7 @@ export const passwordRoutes: Route[] = [
       ip: request.ip,
       field: 'currentPassword',
     });
+    await refuseCommonPassword(body.newPassword, 'newPassword');
     const passwordHash = await hashPassword(body.newPassword);
     await services.transaction((tx) => replacePassword(tx, donor.id, passwordHash, donor.sessionId));
     return {};
@@ -57,6 +59,7 @@ export const passwordRoutes: Route[] = [
 
   handle(resetPassword, async ({ services, body, request }) => {
     await services.limiter.consume(resetsPerAddress, request.ip);
+    await refuseCommonPassword(body.newPassword, 'newPassword');
     const passwordHash = await hashPassword(body.newPassword);
     const live = and(
       eq(passwordResets.tokenHash, tokenHash(body.token)),

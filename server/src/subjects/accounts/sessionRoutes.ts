@@ -8,6 +8,7 @@ import {
   register,
 } from '@hometown-tax/contract';
 import { and, desc, eq } from 'drizzle-orm';
+import { refuseCommonPassword } from '../../platform/commonPasswords';
 import { handle, type Route } from '../../platform/http';
 import { wholeList } from '../../platform/paging';
 import { found, problem, unauthenticated } from '../../platform/problems';
@@ -30,6 +31,7 @@ export const sessionRoutes: Route[] = [
   handle(
     register,
     async ({ services, body: { email, displayName, password, deviceName }, language, request }) => {
+      await refuseCommonPassword(password, 'password');
       await services.limiter.consume(signUpsPerAddress, request.ip);
       const user = await createUser(services, { email, displayName }, password, language);
       if (!user) throw emailTaken({ field: 'email' });
