@@ -1,12 +1,7 @@
-import {
-  formatYen,
-  ownMunicipalityReason,
-  type NewDonation,
-  type PostalAddress,
-} from '@hometown-tax/contract';
+import { formatYen, type NewDonation, type PostalAddress } from '@hometown-tax/contract';
 import { type Problem, problem } from '../../platform/problems';
 import type { GiftRow, MunicipalityRow } from '../catalogue/tables';
-import { isResident } from './residence';
+import { refuseResident } from './residence';
 
 /** Unpaid donations hold stock, so one donor may have only so many. */
 export const MAX_UNPAID_DONATIONS = 20;
@@ -23,8 +18,6 @@ const tooFewLeft = (stock: number): Problem =>
     ja: `在庫は残り${stock}点です。数量を変更してください。`,
     en: `Only ${stock} left. Choose a smaller quantity.`,
   })({ field: 'quantity', details: { stock } });
-
-const ownMunicipality = problem(422, 'own_municipality', ownMunicipalityReason);
 
 const amountChanged = (amount: number): Problem =>
   problem(409, 'amount_changed', {
@@ -54,7 +47,7 @@ export function checkApplication({
   registeredAddress,
 }: Application): void {
   if (!gift.active || municipality.suspended) throw giftClosed({ field: 'giftId' });
-  if (isResident(registeredAddress, municipality)) throw ownMunicipality({ field: 'giftId' });
+  refuseResident(registeredAddress, municipality);
   if (gift.stock === 0) throw soldOut({ field: 'giftId' });
   if (gift.stock !== null && gift.stock < order.quantity) throw tooFewLeft(gift.stock);
   if (order.expectedAmount !== undefined && order.expectedAmount !== amount) throw amountChanged(amount);
