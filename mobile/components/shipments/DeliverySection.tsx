@@ -3,10 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Section } from '@/components/common';
 import { ParcelCard } from './ParcelCard';
+import { useNewsWithoutPushes } from './useNewsWithoutPushes';
+
+const isOutstanding = ({ endedAs, status }: Parcel): boolean => !endedAs && status !== 'delivered';
 
 /** The parcel that the donor most likely came for: one waiting at the carrier, else the next, else the last. */
 function parcelInFocus(parcels: readonly Parcel[]): Parcel | undefined {
-  const outstanding = parcels.filter(({ endedAs, status }) => !endedAs && status !== 'delivered');
+  const outstanding = parcels.filter(isOutstanding);
   return outstanding.find(({ holdUntil }) => holdUntil) ?? outstanding[0] ?? parcels.at(-1);
 }
 
@@ -22,6 +25,7 @@ export function DeliverySection({
     .filter(({ endedAs }) => endedAs !== 'cancelled')
     .sort((a, b) => a.round - b.round || a.number - b.number);
   const focus = parcelInFocus(parcels);
+  useNewsWithoutPushes(parcels.find(isOutstanding));
   if (!focus) return null;
 
   return (

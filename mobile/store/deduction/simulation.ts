@@ -4,9 +4,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { useLanguage } from '@/i18n';
 import { defineQuery, skipToken } from '../api';
 import { useSignedIn } from '../session';
+import { drafts } from './drafts';
 import { planQuery } from './plans';
 import type { Read } from './read';
-import { asTyped, drafts, readInputs, type Reading, type TypedInputs } from './typedInputs';
+import { asTyped, readInputs, type Reading, type TypedInputs } from './typedInputs';
 
 const TYPING_PAUSE_MS = 250;
 const BLANK: TypedInputs = {};
@@ -28,20 +29,28 @@ export interface SimulationForm {
 export function useSimulationForm(year: number): SimulationForm {
   const signedIn = useSignedIn();
   const plan = planQuery.useQuery(signedIn ? { params: { year } } : skipToken);
-  const [draft, setDraft] = useState(drafts.get(year));
-  const [resumed, setResumed] = useState(draft !== undefined);
+  const [draft, setDraft] = useState<TypedInputs>();
+  // Undefined until the device has said whether it holds a draft.
+  const [resumed, setResumed] = useState<boolean>();
+  useEffect(() => {
+    void drafts.get(year).then((kept) => {
+      setDraft(kept);
+      setResumed(kept !== undefined);
+    });
+  }, [year]);
   const { inputs, lastYearInputs, simulatedLimit = null } = plan.currentData ?? {};
   const saved = inputs ?? lastYearInputs;
   const typed = useMemo(() => draft ?? (saved ? asTyped(saved) : BLANK), [draft, saved]);
 
   // A guest's own typing is not last year's, even if the account that they then sign in to has some.
   const [openedSignedIn] = useState(signedIn);
-  const fromLastYear = openedSignedIn && !inputs && lastYearInputs && !resumed;
+  const fromLastYear = openedSignedIn && !inputs && lastYearInputs && resumed === false;
   return {
     typed,
     change(fields) {
-      drafts.set(year, { ...typed, ...fields });
-      setDraft(drafts.get(year));
+      const changed = { ...typed, ...fields };
+      drafts.set(year, changed);
+      setDraft(changed);
     },
     origin: resumed && inputs ? 'draft' : fromLastYear ? 'lastYear' : undefined,
     discardDraft() {
@@ -50,7 +59,7 @@ export function useSimulationForm(year: number): SimulationForm {
       setResumed(false);
     },
     savedLimit: simulatedLimit,
-    ready: draft !== undefined || !plan.isLoading,
+    ready: resumed !== undefined && (draft !== undefined || !plan.isLoading),
   };
 }
 

@@ -1,5 +1,4 @@
 import { type Language, simulationInputs, type SimulationInputs, wordedIn } from '@hometown-tax/contract';
-import { onSignOut } from '../session';
 
 export const householdCounts = ['depUnder16', 'dep16_18', 'dep19_22', 'depOther'] as const;
 export const detailCounts = ['dep70Plus', 'depParentAtHome'] as const;
@@ -45,8 +44,3 @@ export const asTyped = (inputs: SimulationInputs): TypedInputs => ({
   salary: withCommas(inputs.salary),
   socialInsurance: inputs.socialInsurance === null ? '' : withCommas(inputs.socialInsurance),
 });
-
-/** What was typed and not saved, by year. It outlives the screen and signing in, and never reaches the disk. */
-export const drafts = new Map<number, TypedInputs>();
-
-onSignOut(() => drafts.clear());

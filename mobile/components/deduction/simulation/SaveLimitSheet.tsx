@@ -12,8 +12,9 @@ import { useFormat } from '@/i18n';
 import { useAppNavigation } from '@/routes/navigation';
 import { showToast } from '@/services/toast';
 import { toApiError } from '@/store/api';
+import { drafts } from '@/store/deduction/drafts';
 import { planUpdate } from '@/store/deduction/plans';
-import { drafts, withCommas } from '@/store/deduction/typedInputs';
+import { withCommas } from '@/store/deduction/typedInputs';
 import { AmountInput } from '../AmountInput';
 import { ChoiceCard } from '../ChoiceCard';
 
