@@ -315,6 +315,11 @@ CREATE TABLE "payment_attempts" (
 	"check_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "reviews_deleted_while_hidden" (
+	"donation_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "favourites" (
 	"user_id" uuid NOT NULL,
 	"gift_id" uuid NOT NULL,
@@ -466,6 +471,8 @@ ALTER TABLE "queued_pushes" ADD CONSTRAINT "queued_pushes_device_id_device_token
 ALTER TABLE "operator_sessions" ADD CONSTRAINT "operator_sessions_operator_id_operators_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."operators"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_donation_id_donations_id_fk" FOREIGN KEY ("donation_id") REFERENCES "public"."donations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews_deleted_while_hidden" ADD CONSTRAINT "reviews_deleted_while_hidden_donation_id_donations_id_fk" FOREIGN KEY ("donation_id") REFERENCES "public"."donations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews_deleted_while_hidden" ADD CONSTRAINT "reviews_deleted_while_hidden_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_gift_id_gifts_id_fk" FOREIGN KEY ("gift_id") REFERENCES "public"."gifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_gift_id_gifts_id_fk" FOREIGN KEY ("gift_id") REFERENCES "public"."gifts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -525,6 +532,7 @@ CREATE INDEX "payment_attempts_user" ON "payment_attempts" USING btree ("user_id
 CREATE INDEX "payment_attempts_donation" ON "payment_attempts" USING btree ("donation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_attempts_one_open" ON "payment_attempts" USING btree ("donation_id") WHERE status in ('sent', 'unknown', 'challenge');--> statement-breakpoint
 CREATE INDEX "payment_attempts_check" ON "payment_attempts" USING btree ("check_at") WHERE check_at is not null;--> statement-breakpoint
+CREATE INDEX "reviews_deleted_while_hidden_user" ON "reviews_deleted_while_hidden" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "favourites_once" ON "favourites" USING btree ("user_id","gift_id");--> statement-breakpoint
 CREATE INDEX "favourites_newest" ON "favourites" USING btree ("user_id","created_at","gift_id");--> statement-breakpoint
 CREATE INDEX "reviews_gift" ON "reviews" USING btree ("gift_id","created_at","id");--> statement-breakpoint
@@ -542,7 +550,7 @@ CREATE INDEX "parcels_user" ON "parcels" USING btree ("user_id");--> statement-b
 CREATE INDEX "parcels_queue" ON "parcels" USING btree ("queue","due_to","id") WHERE queue is not null;--> statement-breakpoint
 CREATE INDEX "parcels_late" ON "parcels" USING btree ("due_to","id") WHERE queue is not null;--> statement-breakpoint
 CREATE INDEX "parcels_exportable" ON "parcels" USING btree ("supplier","due_from") WHERE ended_as is null and status in ('scheduled', 'preparing')
-  and export_id is null and next_event_at is null and cancel_request is distinct from 'open';--> statement-breakpoint
+  and export_id is null and next_event_at is null and coalesce(cancel_request, 'declined') = 'declined';--> statement-breakpoint
 CREATE INDEX "parcels_export" ON "parcels" USING btree ("export_id") WHERE export_id is not null;--> statement-breakpoint
 CREATE INDEX "parcels_tracking" ON "parcels" USING btree ("tracking_hash") WHERE tracking_hash is not null;--> statement-breakpoint
 CREATE INDEX "parcels_remind" ON "parcels" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint

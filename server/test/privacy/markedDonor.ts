@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as api from '@hometown-tax/contract';
 import { createGift, MUNICIPALITY_CODES } from '../support/catalogue';
+import { donateAndReview } from '../support/reviews';
 
 /** Seen by nobody but the donor. */
 export const PRIVATE = {
@@ -183,6 +184,13 @@ async function planDeduction(donor) {
   return { outside, tasks };
 }
 
+async function deleteHiddenReview(server, donor, gift) {
+  const params = await donateAndReview(server, donor, gift);
+  await server.operator.call(api.moderateReview, { params, body: { hidden: true } });
+  await donor.call(api.deleteReview, { params });
+  return donor.call(api.getDonation, { params: { id: params.donationId } });
+}
+
 async function joinIn(server, donor, gift, donationId) {
   await donor.call(api.setFavourite, { params: gift, body: { favourite: true } });
   const review = await donor.call(api.createReview, {
@@ -216,6 +224,7 @@ export async function useEveryFeature(server) {
   const campaignId = await joinCampaign(server, donor);
   const giving = await donateEveryWay(server, donor);
   await followParcels(donor, giving.donations);
+  giving.donations.moderated = await deleteHiddenReview(server, donor, giving.gift);
   const deduction = await planDeduction(donor);
   const joined = await joinIn(server, donor, giving.gift, giving.donations.delivered.id);
   await server.operator.call(api.revealParcelAddress, { params: giving.donations.paid.parcels[0] });

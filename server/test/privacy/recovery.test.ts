@@ -2,11 +2,12 @@ import * as api from '@hometown-tax/contract';
 import pg from 'pg';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { processorOf } from '../../src/subjects/payments/processor';
+import { attentionFor, settle } from '../shipments/helpers';
 import { createGift } from '../support/catalogue';
 import { donateAndPay } from '../support/donations';
 import { spawnServer } from '../support/process';
 import { onPostgres, startServer } from '../support/server';
-import { deliver } from '../support/shipments';
+import { addEvent, deliver } from '../support/shipments';
 import { dumpOf, schemaOf, sightings } from './inspection';
 import { askToLeave, days, MINUTE, standingOf, undo, undoTokenOf } from './leaving';
 
@@ -190,6 +191,60 @@ describe('restoring a backup', () => {
     await restore();
 
     expect((await server.operator.call(api.listPendingDeletions)).items).toMatchObject([{ eraseBy }]);
+  });
+
+  describe('repeats what became of a gift that the donor chose to cancel', () => {
+    async function giftToCancel() {
+      const donor = await server.donor();
+      const donation = await donateAndPay(donor, await createGift(server, { parcelCount: 3 }));
+      return {
+        donation,
+        leave: () => askToLeave(donor, { gifts: [{ donationId: donation.id, choice: 'cancel' }] }),
+        async read() {
+          await server.catchUp();
+          return server.operator.call(api.operatorGetDonation, { params: donation });
+        },
+      };
+    }
+    const exportParcels = () => server.operator.call(api.createParcelExport, { body: {} });
+
+    it('a refund', async () => {
+      const { leave, read } = await giftToCancel();
+      const restore = await backUp();
+      await leave();
+      await server.catchUp();
+      await restore();
+      expect(await read()).toMatchObject({ state: 'cancelled', refund: 'done' });
+    });
+
+    it('a request, though the export that made it one is lost', async () => {
+      const { donation, leave, read } = await giftToCancel();
+      const restore = await backUp();
+      await exportParcels();
+      await leave();
+      await restore();
+      expect(await read()).toMatchObject({ state: 'paid', refund: null });
+      expect(await attentionFor(server, donation)).toMatchObject([{ kind: 'cancel_request' }]);
+    });
+
+    it.each([
+      [
+        'an approval',
+        'cancelled',
+        async (donation) => settle(server, (await attentionFor(server, donation))[0], 'approve'),
+      ],
+      ['a shipment', 'preparing', (donation) => addEvent(server, donation, 'shipped', { parcel: 1 })],
+    ])('%s, after which they were erased', async (_, state, answer) => {
+      const { donation, leave, read } = await giftToCancel();
+      await exportParcels();
+      const { eraseBy } = await leave();
+      const restore = await backUp();
+      await answer(donation);
+      await server.setClock(eraseBy);
+      await restore();
+      expect(await read()).toMatchObject({ state });
+      expect((await server.operator.call(api.listPendingDeletions)).items).toEqual([]);
+    });
   });
 
   it('erases again at start a donor who was erased since', async () => {

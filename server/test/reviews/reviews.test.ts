@@ -8,11 +8,13 @@ import {
   listGiftReviews,
   listGifts,
   moderateReview,
+  retractShipmentEvent,
   updateAccount,
   updateReview,
 } from '@hometown-tax/contract';
 import { describe, expect, it } from 'vitest';
-import { hideReviewsOf, showReviewsOf } from '../../src/subjects/reviews/visibility';
+import { askToLeave, undo } from '../privacy/leaving';
+import { readAtDesk } from '../shipments/helpers';
 import { createGift } from '../support/catalogue';
 import { donateAndPay } from '../support/donations';
 import { donateAndReview } from '../support/reviews';
@@ -168,16 +170,46 @@ describe('hiding', () => {
     expect(await ratingOf(gift)).toEqual([1, 1]);
   });
 
+  it('by an operator outlasts deleting the review and writing another', async () => {
+    const [donor, gift] = [await server.donor(), await createGift(server)];
+    const rewrite = async ({ id, donationId }) => {
+      await donor.call(deleteReview, { params: { id } });
+      return donor.call(createReview, { body: { donationId, stars: 2, text: TEXT } });
+    };
+    const first = await review(donor, gift, 1);
+    await moderate(first, true);
+    const second = await rewrite(await rewrite(first));
+    expect([second.hidden, await ratingOf(gift)]).toEqual([true, [0, 0]]);
+
+    await moderate(second, false);
+    expect([(await rewrite(second)).hidden, await ratingOf(gift)]).toEqual([false, [2, 1]]);
+  });
+
+  it('follows a retracted delivery, until the gift does arrive', async () => {
+    const [donor, gift] = [await server.donor(), await createGift(server)];
+    const donation = await donateAndPay(donor, gift);
+    await deliver(server, donation);
+    await donor.call(createReview, { body: { donationId: donation.id, stars: 4, text: TEXT } });
+    const [{ id }] = (await readAtDesk(server, donation.parcels[0])).events;
+    await server.operator.call(retractShipmentEvent, { params: { id }, body: { reason: 'Wrong parcel' } });
+    expect([await ratingOf(gift), (await reviewsOf(gift)).items]).toEqual([[0, 0], []]);
+
+    await askToLeave(donor);
+    await undo(server, donor);
+    expect(await ratingOf(gift)).toEqual([0, 0]);
+    await deliver(server, donation);
+    expect(await ratingOf(gift)).toEqual([4, 1]);
+  });
+
   it("for a pending deletion can be undone without undoing an operator's", async () => {
     const [donor, gift] = [await server.donor(), await createGift(server)];
-    const change = (seam) => server.services.transaction((tx) => seam(tx, donor.id));
     await review(donor, gift, 5);
     await moderate(await review(donor, gift, 1), true);
 
-    await change(hideReviewsOf);
+    await askToLeave(donor);
     expect(await ratingOf(gift)).toEqual([0, 0]);
     expect((await server.operator.call(listAllReviews, { query: { giftId: gift.id } })).items).toEqual([]);
-    await change(showReviewsOf);
+    await undo(server, donor);
     expect(await ratingOf(gift)).toEqual([5, 1]);
   });
 });

@@ -69,6 +69,28 @@ describe('cancelling', () => {
     expect(await pushes.take()).toMatchObject([{ title: 'We have cancelled your donation' }]);
   });
 
+  test.each([
+    ['declined', async (donation) => settle(server, (await attentionFor(server, donation))[0], 'decline')],
+    ['overtaken by the shipment', (donation) => addEvent(server, donation, 'shipped')],
+  ])("the donor never hears of an operator's request that is %s", async (_, end) => {
+    const { donor, donation, read } = await exportedGift();
+    await server.operator.call(operatorCancelDonation, { params: { id: donation.id } });
+    expect((await read()).cancelRequest).toBeNull();
+    await end(donation);
+    expect([(await read()).cancelRequest, await attentionFor(server, donation)]).toEqual([null, []]);
+    expect((await notificationsOf(donor)).filter(({ title }) => /cancel/.test(title))).toEqual([]);
+  });
+
+  test("the donor's request takes the place of an operator's", async () => {
+    const { donor, donation, read } = await exportedGift();
+    await server.operator.call(operatorCancelDonation, { params: { id: donation.id } });
+    expect((await cancel(donor, donation)).body.cancelRequest).toBe('open');
+    const items = await attentionFor(server, donation);
+    expect(items).toHaveLength(1);
+    await settle(server, items[0], 'approve');
+    expect(await read()).toMatchObject({ state: 'cancelled', cancelReason: 'donor' });
+  });
+
   test('a declined request leaves the gift on its way', async () => {
     const { donor, donation, pushes, read } = await exportedGift();
     await cancel(donor, donation);

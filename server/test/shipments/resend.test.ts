@@ -1,4 +1,11 @@
-import { createParcelExport, retractShipmentEvent } from '@hometown-tax/contract';
+import {
+  createParcelExport,
+  getDashboard,
+  listDeliveries,
+  previewDeletion,
+  resendParcel,
+  retractShipmentEvent,
+} from '@hometown-tax/contract';
 import { expect, test } from 'vitest';
 import { useServer } from '../support/server';
 import { addEvent } from '../support/shipments';
@@ -35,4 +42,37 @@ test('a re-send that a supplier has already stays', async () => {
     { endedAs: 'replaced' },
     { status: 'preparing', endedAs: null },
   ]);
+});
+
+async function returnForGood(donation, parcel) {
+  await addEvent(server, donation, 'returned', { parcel });
+  await settle(server, (await attentionFor(server, donation))[0], 'close');
+}
+
+/** As Home, its municipality card, Deliveries and account deletion count them. */
+async function giftsAwaitedBy(donor) {
+  const { todos, municipalities } = await donor.call(getDashboard);
+  return [
+    todos.awaitingGift,
+    municipalities[0].awaitingGift,
+    (await donor.call(listDeliveries, { query: { list: 'on_the_way' } })).counts.on_the_way,
+    (await donor.call(previewDeletion)).giftsOnTheWay,
+  ];
+}
+
+test('a returned gift that is not sent again is awaited nowhere, until it is after all', async () => {
+  const { donor, donation, parcel } = await paidGift(server);
+  await returnForGood(donation, 1);
+  expect(await giftsAwaitedBy(donor)).toEqual([0, 0, 0, 0]);
+  await server.operator.call(resendParcel, { params: parcel });
+  expect(await giftsAwaitedBy(donor)).toEqual([1, 1, 1, 1]);
+});
+
+test('a recurring gift is delivered once its other parcels have arrived', async () => {
+  const { donation, read } = await paidGift(server, { parcelCount: 2 });
+  await addEvent(server, donation, 'delivered', { parcel: 1 });
+  await returnForGood(donation, 2);
+  expect((await read()).state).toBe('delivered');
+  await server.operator.call(resendParcel, { params: donation.parcels[1] });
+  expect((await read()).state).toBe('shipped');
 });

@@ -7,12 +7,12 @@ import { seedDemoReviews } from './demo/seed';
 import { favouriteRoutes } from './favouriteRoutes';
 import { reviewListRoutes } from './listRoutes';
 import { openOwnReview, ownReviewRoutes } from './ownRoutes';
-import { favourites, reviews } from './tables';
+import { deletedWhileHidden, favourites, reviews } from './tables';
 
 export const reviewsFeature: Feature = {
   name: 'reviews',
   routes: [...ownReviewRoutes, ...reviewListRoutes, ...favouriteRoutes],
-  erasure: [reviews, favourites].map(erasedWithDonor),
+  erasure: [reviews, deletedWhileHidden, favourites].map(erasedWithDonor),
   seedDemo: seedDemoReviews,
   async exportDonorData({ db }, donor) {
     const written = await db
@@ -22,6 +22,10 @@ export const reviewsFeature: Feature = {
       .orderBy(reviews.createdAt);
     return {
       reviews: written.map((row) => ownReview.parse(openOwnReview(donor.key, row))),
+      reviewsDeletedWhileHidden: await db
+        .select({ donationId: deletedWhileHidden.donationId })
+        .from(deletedWhileHidden)
+        .where(eq(deletedWhileHidden.userId, donor.id)),
       favourites: await db
         .select({ giftId: gifts.id, title: gifts.title, addedAt: favourites.createdAt })
         .from(favourites)

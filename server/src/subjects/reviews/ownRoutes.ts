@@ -6,7 +6,7 @@ import type { DonorKey } from '../../platform/vault';
 import { lockDonor } from '../accounts/donors';
 import { donations } from '../donations/tables';
 import { refreshRatings } from './ratings';
-import { type ReviewRow, reviews } from './tables';
+import { deletedWhileHidden, type ReviewRow, reviews } from './tables';
 
 const notDelivered = problem(409, 'not_delivered', {
   ja: 'レビューは返礼品のお届け後に投稿できます。',
@@ -53,6 +53,10 @@ export const ownReviewRoutes: Route[] = [
       const { state, giftId } = found(donation, 'donationId');
       if (state !== 'delivered') throw notDelivered({ field: 'donationId' });
 
+      const marks = await tx
+        .delete(deletedWhileHidden)
+        .where(eq(deletedWhileHidden.donationId, donationId))
+        .returning();
       const now = services.clock.now();
       const [row] = await tx
         .insert(reviews)
@@ -62,6 +66,7 @@ export const ownReviewRoutes: Route[] = [
           donationId,
           stars,
           text: donor.key.seal(text),
+          hidden: marks.length > 0,
           createdAt: now,
           updatedAt: now,
         })
@@ -93,6 +98,8 @@ export const ownReviewRoutes: Route[] = [
     services.transaction(async (tx) => {
       await lockDonor(tx, donor.id);
       const row = found((await tx.delete(reviews).where(reviewOf(donor, params.id)).returning())[0]);
+      if (row.hidden && row.donationId)
+        await tx.insert(deletedWhileHidden).values({ donationId: row.donationId, userId: donor.id });
       await refreshRatings(tx, [row]);
       return {};
     }),

@@ -28,7 +28,7 @@ export const reviews = pgTable(
     demoWords: jsonb('demo_words').$type<ReviewWords>(),
     /** By an operator. */
     hidden: boolean('hidden').notNull().default(false),
-    /** While its author's deletion is pending. */
+    /** While its author's deletion is pending, or its donation is not delivered after all. */
     withheld: boolean('withheld').notNull().default(false),
     createdAt: instantColumn('created_at').notNull(),
     updatedAt: instantColumn('updated_at').notNull(),
@@ -53,6 +53,18 @@ export const reviews = pgTable(
 export type ReviewRow = typeof reviews.$inferSelect;
 
 export const isShown = sql`not ${reviews.hidden} and not ${reviews.withheld}`;
+
+/** Donations whose hidden review its author deleted. The next one starts hidden, as an edit would stay. */
+export const deletedWhileHidden = pgTable(
+  'reviews_deleted_while_hidden',
+  {
+    donationId: uuid('donation_id')
+      .primaryKey()
+      .references(() => donations.id),
+    userId: donorId(),
+  },
+  (mark) => [index('reviews_deleted_while_hidden_user').on(mark.userId)],
+);
 
 export const favourites = pgTable(
   'favourites',

@@ -1,19 +1,26 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
+import { isAnyOf } from '../../platform/database/bulk';
 import { refreshRatings } from './ratings';
 import { reviews } from './tables';
 
-async function setWithheld(tx: Tx, userId: string, withheld: boolean): Promise<void> {
+async function workOutWithheld(tx: Tx, which: SQL): Promise<void> {
   const changed = await tx
     .update(reviews)
-    .set({ withheld })
-    .where(eq(reviews.userId, userId))
+    .set({
+      withheld: sql`(select deletion_requested_at is not null from users where id = reviews.user_id)
+        or (select state <> 'delivered' from donations where id = reviews.donation_id)`,
+    })
+    .where(which)
     .returning({ giftId: reviews.giftId });
   await refreshRatings(tx, changed);
 }
 
-/** Takes a donor's reviews out of lists and ratings, so that erasing them later changes no rating. */
-export const hideReviewsOf = (tx: Tx, userId: string): Promise<void> => setWithheld(tx, userId, true);
+/** Call after locking or unlocking an account. A locked donor's reviews count in no rating, so erasure changes none. */
+export const followAccountLock = (tx: Tx, userId: string): Promise<void> =>
+  workOutWithheld(tx, eq(reviews.userId, userId));
 
-/** Undoes `hideReviewsOf`. What an operator hid stays hidden. */
-export const showReviewsOf = (tx: Tx, userId: string): Promise<void> => setWithheld(tx, userId, false);
+/** Call after these donations became delivered, or stopped being. */
+export async function followDeliveries(tx: Tx, donationIds: readonly string[]): Promise<void> {
+  if (donationIds.length > 0) await workOutWithheld(tx, isAnyOf(reviews.donationId, donationIds));
+}

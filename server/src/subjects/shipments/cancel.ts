@@ -1,17 +1,19 @@
 import type { CancelReason } from '@hometown-tax/contract';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Db, Tx } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import type { DonorKey } from '../../platform/vault';
 import { raiseAttention, settleAttention } from './attention';
 import { hasShipped } from './rules/journey';
-import { isWithSupplier } from './rules/parcelState';
+import { awaitsCancellation, isWithSupplier } from './rules/parcelState';
 import { attentionItems, parcels, type ParcelRow } from './tables';
 
 export interface Cancellation {
   reason: CancelReason;
   /** Stops even the parcels that a supplier holds, so this is no longer only a request. */
   supplierAgreed?: true;
+  /** Makes it a request though the parcels show no export, which a restored database may have lost. */
+  supplierHasIt?: true;
 }
 
 type Cancellability = 'possible' | 'by_request' | 'impossible';
@@ -31,7 +33,7 @@ export async function cancelParcels(
   services: Services,
   tx: Tx,
   donation: { id: string; userId: string; key: DonorKey },
-  { reason, supplierAgreed }: Cancellation,
+  { reason, supplierAgreed, supplierHasIt }: Cancellation,
 ): Promise<'cancelled' | 'requested' | 'shipped'> {
   const now = services.clock.now();
   const ofDonation = eq(parcels.donationId, donation.id);
@@ -40,9 +42,15 @@ export async function cancelParcels(
 
   const cancellability = cancellabilityOf(rows, now);
   if (cancellability === 'impossible') return 'shipped';
-  if (cancellability === 'by_request' && !supplierAgreed) {
-    if (rows.some(({ cancelRequest }) => cancelRequest === 'open')) return 'requested';
-    await tx.update(parcels).set({ cancelRequest: 'open' }).where(ofDonation);
+  const itsItems = eq(attentionItems.donationId, donation.id);
+  if ((cancellability === 'by_request' || supplierHasIt) && !supplierAgreed) {
+    const request = reason === 'operator' ? 'by_operator' : 'open';
+    if (rows.some(({ cancelRequest }) => cancelRequest === 'open' || cancelRequest === request))
+      return 'requested';
+    // The donor's own request takes the place of an operator's, so that they hear the answer.
+    if (rows.some(awaitsCancellation))
+      await settleAttention(services, tx, itsItems, ['cancel_request'], 'lapsed');
+    await tx.update(parcels).set({ cancelRequest: request }).where(ofDonation);
     const detail = donation.key.seal({ cancelReason: reason });
     await raiseAttention(services, tx, [
       { kind: 'cancel_request', userId: donation.userId, donationId: donation.id, detail },
@@ -60,7 +68,6 @@ export async function cancelParcels(
       updatedAt: now,
     })
     .where(ofDonation);
-  const itsItems = eq(attentionItems.donationId, donation.id);
   await settleAttention(
     services,
     tx,
@@ -75,7 +82,7 @@ export const openCancelRequestsOf = (db: Db, userId: string): Promise<{ donation
   db
     .selectDistinct({ donationId: parcels.donationId })
     .from(parcels)
-    .where(and(eq(parcels.userId, userId), eq(parcels.cancelRequest, 'open')));
+    .where(and(eq(parcels.userId, userId), inArray(parcels.cancelRequest, ['open', 'by_operator'])));
 
 interface GiftOnTheWay {
   donationId: string;

@@ -47,7 +47,7 @@ export const parcelExports = pgTable(
 
 /** Unshipped, unknown to the supplier, and with no cancellation waiting. */
 export const isExportable = sql`ended_as is null and status in ('scheduled', 'preparing')
-  and export_id is null and next_event_at is null and cancel_request is distinct from 'open'`;
+  and export_id is null and next_event_at is null and coalesce(cancel_request, 'declined') = 'declined'`;
 
 export const parcels = pgTable(
   'parcels',
@@ -70,7 +70,8 @@ export const parcels = pgTable(
 
     // What the donor has asked of the operator. Each has an attention item while it is open.
     requestedPreferences: sealed<ParcelPreferences>('requested_preferences'),
-    cancelRequest: text('cancel_request', { enum: ['open', 'declined'] }),
+    /** `by_operator` is open too, but the donor has not asked and hears only if it is approved. */
+    cancelRequest: text('cancel_request', { enum: ['open', 'by_operator', 'declined'] }),
     problemReported: boolean('problem_reported').notNull().default(false),
 
     // Worked out from the events, and kept here for lists, searches and sweeps.

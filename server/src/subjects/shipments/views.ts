@@ -58,10 +58,13 @@ const timelineView = (records: readonly ParcelRecord[]): DeliveryView['timeline'
     )
     .sort((a, b) => a.occurredAt.getTime() - b.occurredAt.getTime());
 
+const donorsRequest = (request: ParcelRow['cancelRequest']): DeliveryView['cancelRequest'] =>
+  request === 'by_operator' ? null : request;
+
 export const deliveryView = (records: readonly ParcelRecord[], key: DonorKey, now: Date): DeliveryView => ({
   timeline: timelineView(records),
   parcels: records.map((parcel) => parcelView(parcel, key, now)),
-  cancelRequest: records[0]?.cancelRequest ?? null,
+  cancelRequest: donorsRequest(records[0]?.cancelRequest ?? null),
 });
 
 /** A donation's timeline and parcels, for its donor. */

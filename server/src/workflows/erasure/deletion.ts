@@ -8,6 +8,7 @@ import { cancelDonation } from '../donating/cancelDonation';
 import { note } from './journal';
 import { lockAccount, unlockAccount } from './locking';
 import { awaitedGifts } from './preview';
+import { sealedRefundsOf } from './refunds';
 import { findRequest } from './requests';
 import { deletionDates } from './schedule';
 import type { DeletionRequest } from './tables';
@@ -46,14 +47,15 @@ export async function startDeletion(
   choices?: GiftChoices,
 ): Promise<DeletionRequest> {
   const request = { id: randomUUID(), userId, requestedAt: services.clock.now() };
-  await services.transaction(async (tx) => {
-    await lockDonor(tx, userId);
+  const refunds = await services.transaction(async (tx) => {
+    const user = await lockDonor(tx, userId);
     if (choices) await settleGifts(services, tx, userId, choices);
     await lockAccount(services, tx, request);
+    return sealedRefundsOf(services, tx, user);
   });
   // Only after the commit, or a request that failed would be carried out at the next start.
   // The notice's job notes it too, and keeps trying.
-  await note(services.settings, request, 'requested').catch((err: unknown) =>
+  await note(services.settings, request, 'requested', refunds).catch((err: unknown) =>
     services.log.error({ err }, 'could not note a deletion request'),
   );
   return request;

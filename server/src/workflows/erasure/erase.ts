@@ -6,12 +6,11 @@ import type { Sweep } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { lockUser } from '../../subjects/accounts/donors';
 import { users } from '../../subjects/accounts/tables';
-import { openCancelRequestsOf } from '../../subjects/shipments/cancel';
-import { cancelDonation } from '../donating/cancelDonation';
 import { forgetDonor } from '../donating/forgetDonor';
 import { isNoted, note } from './journal';
 import { unlockAccount } from './locking';
 import { queueLastMail } from './mails';
+import { grantOpenCancellations, repeatRefunds, sealedRefundsOf } from './refunds';
 import { awaitsGift, findRequest, pageOfRequests } from './requests';
 import { daysAfter, isErasureDue } from './schedule';
 import { type DeletionRequest, deletionRequests } from './tables';
@@ -33,13 +32,6 @@ async function applyRules({ features }: Services, tx: Tx, userId: string): Promi
   for (const rule of rules) await applyRule(tx, rule, userId);
 }
 
-/** After erasure there is no card to refund and no address to ship to, so an unanswered request is granted. */
-async function grantOpenCancellations(services: Services, tx: Tx, userId: string): Promise<void> {
-  for (const { donationId } of await openCancelRequestsOf(tx, userId)) {
-    await cancelDonation(services, tx, donationId, { reason: 'account_deleted', supplierAgreed: true });
-  }
-}
-
 /** One transaction, so an erasure that is killed midway has changed nothing and simply runs again. */
 function eraseIfDue(services: Services, { id, userId }: DeletionRequest): Promise<void> {
   const { settings, clock } = services;
@@ -49,12 +41,16 @@ function eraseIfDue(services: Services, { id, userId }: DeletionRequest): Promis
     if (!user || !request) return;
     // An undo that was noted but never committed still stands.
     if (isNoted(settings, request, 'undone')) return unlockAccount(services, tx, userId);
-    if (!isErasureDue(request, clock.now()) && !isNoted(settings, request, 'erased')) return;
-    await grantOpenCancellations(services, tx, userId);
+    // After a restore, a request that looks open may have been declined, and its gift sent.
+    if (isNoted(settings, request, 'erased'))
+      await repeatRefunds(services, tx, user, { ...request, event: 'erased' });
+    else if (isErasureDue(request, clock.now())) await grantOpenCancellations(services, tx, userId);
+    else return;
+    const refunds = await sealedRefundsOf(services, tx, user);
     await queueLastMail(services, tx, user);
     await forgetDonor(tx, userId);
     await applyRules(services, tx, userId);
-    await note(settings, request, 'erased');
+    await note(settings, request, 'erased', refunds);
   });
 }
 

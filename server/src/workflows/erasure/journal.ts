@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../../platform/settings';
 import type { DeletionRequest } from './tables';
 
-// The record of deletions that restoring a database backup cannot take back. Each event is one empty file
-// named by ids and a time, so writing it is atomic, safe to repeat and safe from many processes.
+// The record of deletions that restoring a database backup cannot take back. Each event is one file named
+// by ids and a time and renamed into place, so writing it is atomic, safe to repeat and safe from many processes.
 
 /** Each outranks those before it. */
 const events = ['requested', 'undone', 'erased'] as const;
@@ -22,15 +23,25 @@ const folderOf = (settings: Settings): string => join(settings.DATA_DIR, 'deleti
 const fileOf = (settings: Settings, request: DeletionRequest, event: JournalEvent): string =>
   join(folderOf(settings), [request.userId, request.id, request.requestedAt.getTime(), event].join('.'));
 
-export async function note(settings: Settings, request: DeletionRequest, event: JournalEvent): Promise<void> {
+export async function note(
+  settings: Settings,
+  request: DeletionRequest,
+  event: JournalEvent,
+  content: Uint8Array = new Uint8Array(),
+): Promise<void> {
   await mkdir(folderOf(settings), { recursive: true, mode: 0o700 });
-  await writeFile(fileOf(settings, request, event), '');
+  const draft = join(folderOf(settings), `${randomUUID()}.draft`);
+  await writeFile(draft, content, { flush: true });
+  await rename(draft, fileOf(settings, request, event));
   const folder = await open(folderOf(settings));
   await folder.sync().finally(() => folder.close());
 }
 
 export const isNoted = (settings: Settings, request: DeletionRequest, event: JournalEvent): boolean =>
   existsSync(fileOf(settings, request, event));
+
+export const contentOf = (settings: Settings, entry: JournalEntry): Promise<Uint8Array> =>
+  readFile(fileOf(settings, entry, entry.event));
 
 /** Every request with what last became of it, oldest first. */
 export async function readJournal(settings: Settings): Promise<JournalEntry[]> {

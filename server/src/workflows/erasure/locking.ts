@@ -6,7 +6,7 @@ import { endSessionsOf } from '../../subjects/accounts/sessions';
 import { passwordResets, users } from '../../subjects/accounts/tables';
 import { donations } from '../../subjects/donations/tables';
 import { stopPushes } from '../../subjects/notifications/pushes';
-import { hideReviewsOf, showReviewsOf } from '../../subjects/reviews/visibility';
+import { followAccountLock } from '../../subjects/reviews/visibility';
 import { cancelDonation } from '../donating/cancelDonation';
 import { mailDeletionNotice } from './mails';
 import { deletionDates } from './schedule';
@@ -29,7 +29,7 @@ export async function lockAccount(services: Services, tx: Tx, request: DeletionR
     await cancelDonation(services, tx, unpaid.id, { reason: 'account_deleted' });
   }
   await stopPushes(tx, userId);
-  await hideReviewsOf(tx, userId);
+  await followAccountLock(tx, userId);
   if (services.clock.now() < deletionDates(requestedAt).undoUntil) {
     await services.jobs.enqueue(tx, mailDeletionNotice, { requestId: id }, { userId });
   }
@@ -39,5 +39,5 @@ export async function lockAccount(services: Services, tx: Tx, request: DeletionR
 export async function unlockAccount(services: Services, tx: Tx, userId: string): Promise<void> {
   await tx.update(users).set({ deletionRequestedAt: null }).where(eq(users.id, userId));
   await tx.delete(deletionRequests).where(eq(deletionRequests.userId, userId));
-  await showReviewsOf(tx, userId);
+  await followAccountLock(tx, userId);
 }

@@ -8,6 +8,7 @@ import { decrypt, encrypt } from '../../platform/vault/cipher';
 import { findUser, openUser, type UserRow } from '../../subjects/accounts/donors';
 import { note } from './journal';
 import { lastLetter, requestLetter } from './letters';
+import { sealedRefundsOf } from './refunds';
 import { findRequest } from './requests';
 import { deletionDates, LAST_MAIL_PATIENCE_MS } from './schedule';
 import { lastMails, type Recipient } from './tables';
@@ -20,7 +21,7 @@ export const mailDeletionNotice = defineJob<{ requestId: string }>(
     const user = request && (await findUser(services.db, request.userId));
     if (!request || !user) return;
     // In case the process that took the request died before it could.
-    await note(services.settings, request, 'requested');
+    await note(services.settings, request, 'requested', await sealedRefundsOf(services, services.db, user));
     const token = undoTokenFor(services.vault, request.id);
     await services.mailer.send({
       donorId: user.id,

@@ -5,6 +5,7 @@ import { users } from '../../subjects/accounts/tables';
 import { tryErasure } from './erase';
 import { isNoted, type JournalEntry, readJournal } from './journal';
 import { lockAccount, unlockAccount } from './locking';
+import { repeatRefunds } from './refunds';
 import { findRequest } from './requests';
 import { deletionRequests } from './tables';
 
@@ -16,6 +17,7 @@ function replayEntry(services: Services, entry: JournalEntry): Promise<void> {
     if (isNoted(services.settings, entry, 'undone')) {
       if (await findRequest(tx, entry.id)) await unlockAccount(services, tx, user.id);
     } else if (!user.deletionRequestedAt) {
+      await repeatRefunds(services, tx, user, entry);
       await lockAccount(services, tx, entry);
     }
   });

@@ -1,13 +1,15 @@
 import { startOfJapanDay, type AttentionKind, type ParcelStatus } from '@hometown-tax/contract';
+import { sql } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
 import { isAnyOf, updateMany } from '../../platform/database/bulk';
 import type { Services } from '../../platform/services';
 import { donations } from '../../subjects/donations/tables';
 import { notify, type Notice } from '../../subjects/notifications/notify';
+import { followDeliveries } from '../../subjects/reviews/visibility';
 import { raiseAttention, settleAttention, type NewAttentionItem } from '../../subjects/shipments/attention';
 import { standingEvents, type ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { hasShipped, journeyOf } from '../../subjects/shipments/rules/journey';
-import { donationStateOf } from '../../subjects/shipments/rules/parcelState';
+import { awaitsCancellation, donationStateOf } from '../../subjects/shipments/rules/parcelState';
 import { attentionItems, parcels, type ParcelRow } from '../../subjects/shipments/tables';
 import { isAhead } from './intake';
 import { deskMessages } from './messages';
@@ -76,7 +78,23 @@ function refold(
   out.parcels.push(derived);
 }
 
-/** Marks these donations' open cancellation requests as declined, and returns what to tell their donors. */
+/** Stores the states that locked donations' parcels now give them. */
+export async function moveDonations(tx: Tx, records: readonly ShipmentRecord[]): Promise<void> {
+  const moves = records
+    .map(({ id, state, parcels: itsParcels }) => ({ id, from: state, to: donationStateOf(itsParcels) }))
+    .filter(({ from, to }) => from !== to);
+  await updateMany(
+    tx,
+    donations,
+    moves.map(({ id, to }) => ({ id, state: to })),
+  );
+  await followDeliveries(
+    tx,
+    moves.filter(({ from, to }) => from === 'delivered' || to === 'delivered').map(({ id }) => id),
+  );
+}
+
+/** Marks these donations' open cancellation requests as declined, and returns what to tell the donors who asked. */
 export async function declineCancellations(
   services: Services,
   tx: Tx,
@@ -84,16 +102,19 @@ export async function declineCancellations(
 ): Promise<Notice[]> {
   if (records.length === 0) return [];
   const ids = records.map(({ id }) => id);
-  await tx.update(parcels).set({ cancelRequest: 'declined' }).where(isAnyOf(parcels.donationId, ids));
+  await tx
+    .update(parcels)
+    .set({ cancelRequest: sql`case when ${parcels.cancelRequest} = 'open' then 'declined' end` })
+    .where(isAnyOf(parcels.donationId, ids));
   await settleAttention(services, tx, isAnyOf(attentionItems.donationId, ids), ['cancel_request'], 'decline');
   const key = `cancel-declined:${services.clock.now().getTime()}`;
-  return records.map((record) =>
-    noticeOf(record, undefined, `${key}:${record.id}`, deskMessages.cancelDeclined),
-  );
+  return records
+    .filter((record) => record.parcels.some(({ cancelRequest }) => cancelRequest === 'open'))
+    .map((record) => noticeOf(record, undefined, `${key}:${record.id}`, deskMessages.cancelDeclined));
 }
 
 const shippedBeforeCancel = (record: ShipmentRecord): boolean =>
-  record.parcels.some(({ status, cancelRequest }) => cancelRequest === 'open' && hasShipped(status));
+  record.parcels.some((parcel) => awaitsCancellation(parcel) && hasShipped(parcel.status));
 
 /**
  * Works out locked parcels' states again from their events, then their donations', and tells the donors.
@@ -111,10 +132,7 @@ export async function reconcile(
   await updateMany(tx, parcels, out.parcels);
 
   const records = [...new Set(changed.map(({ record }) => record))];
-  const moved = records
-    .map((record) => ({ id: record.id, state: donationStateOf(record.parcels) }))
-    .filter(({ state }, index) => state !== records[index]?.state);
-  await updateMany(tx, donations, moved);
+  await moveDonations(tx, records);
 
   if (out.recovered.length > 0) {
     const recovered = isAnyOf(attentionItems.parcelId, out.recovered);

@@ -10,6 +10,7 @@ import { addParcels, type PlannedParcel } from '../../subjects/shipments/schedul
 import { attentionItems, parcels } from '../../subjects/shipments/tables';
 import { deskMessages } from './messages';
 import { noticeOf } from './notices';
+import { moveDonations } from './reconcile';
 import type { ParcelInRecord } from './records';
 import { cannotResend } from './refusals';
 
@@ -33,7 +34,7 @@ export async function resend(
     createdAt: now,
     updatedAt: now,
   };
-  addParcels(tx, [replacement]);
+  record.parcels.push(...addParcels(tx, [replacement]));
   await tx
     .update(parcels)
     .set({
@@ -44,6 +45,8 @@ export async function resend(
       updatedAt: now,
     })
     .where(eq(parcels.id, parcel.id));
+  parcel.endedAs = 'replaced';
+  await moveDonations(tx, [record]);
   await settleAttention(
     services,
     tx,
@@ -73,5 +76,6 @@ export async function withdrawResend(
     .update(parcels)
     .set({ endedAs: 'cancelled', updatedAt: services.clock.now() })
     .where(eq(parcels.id, replacement.id));
+  replacement.endedAs = 'cancelled';
   parcel.endedAs = null;
 }

@@ -11,7 +11,7 @@ import { attentionItems, parcels, type AttentionRow, type ParcelRow } from '../.
 import { cancelDonation } from '../donating/cancelDonation';
 import { deskMessages, type Message } from './messages';
 import { noticeOf } from './notices';
-import { declineCancellations } from './reconcile';
+import { declineCancellations, moveDonations } from './reconcile';
 import { lockRecords, type ShipmentRecord } from './records';
 import { alreadySettled, tooLateToCancel, wrongSettlement } from './refusals';
 import { resend } from './resend';
@@ -85,5 +85,7 @@ export async function settleItem(
   const effect = effectOf(item, settlement, parcel);
   if (!effect) return;
   await tx.update(parcels).set(effect.change).where(eq(parcels.id, parcel.id));
+  Object.assign(parcel, effect.change);
+  if (item.kind === 'returned') await moveDonations(tx, [record]);
   await notify(services, tx, [noticeOf(record, parcel, `settled:${item.id}`, effect.message)]);
 }

@@ -21,12 +21,16 @@ export const canReport = (parcel: ParcelState & { dueTo: string }, now: Date): b
 export const canResend = ({ status, endedAs }: ParcelState): boolean =>
   hasShipped(status) && (endedAs === null || endedAs === 'not_resent');
 
-/** A paid donation is shipped from its first parcel, and delivered once each round has had one arrive. */
+/**
+ * A paid donation is shipped from its first parcel, and delivered once each round has had one arrive.
+ * A round that was returned and is not sent again does not hold up the others.
+ */
 export function donationStateOf(parcels: readonly (ParcelState & { round: number })[]): DonationState {
   const arrivedRounds = new Set(
     parcels.filter(({ status }) => status === 'delivered').map(({ round }) => round),
   );
-  if (parcels.every(({ round }) => arrivedRounds.has(round))) return 'delivered';
+  const isToCome = parcels.some(({ round, endedAs }) => endedAs === null && !arrivedRounds.has(round));
+  if (arrivedRounds.size > 0 && !isToCome) return 'delivered';
   if (parcels.some(({ status }) => hasShipped(status))) return 'shipped';
   return parcels.some(({ status }) => status === 'preparing') ? 'preparing' : 'paid';
 }
@@ -34,3 +38,6 @@ export function donationStateOf(parcels: readonly (ParcelState & { round: number
 /** Exported, or its label is printed: it may leave before we hear of it. */
 export const isWithSupplier = (parcel: { exportId: string | null; nextEventAt: Date | null }): boolean =>
   parcel.exportId !== null || parcel.nextEventAt !== null;
+
+export const awaitsCancellation = ({ cancelRequest }: { cancelRequest: string | null }): boolean =>
+  cancelRequest === 'open' || cancelRequest === 'by_operator';
