@@ -52,7 +52,7 @@ export const MARKERS = { ...PRIVATE, ...CONTACT, ...PUBLISHED, ...SECRET };
 export const OUTSIDE_AMOUNT = 4_173_913;
 export const TRACKING_NUMBER = '471935713911';
 
-export const ADDRESS = {
+const ADDRESS = {
   postalCode: CONTACT.postalCode,
   prefecture: '沖縄県',
   city: CONTACT.city,
