@@ -36,6 +36,12 @@ export const OPEN_WINDOW: ShippingWindow = { kind: 'days', minDays: 7, maxDays: 
 const UNIT = '営業日|business days?|日|days?|週間?|weeks?|[かカヵケヶ箇]月|months?';
 const SPAN = new RegExp(`(?<![\\d月])(?:(\\d+) ?(${UNIT})? ?(?:[~〜\\-–]|から|to) ?)?(\\d+) ?(${UNIT})`, 'i');
 const MONTHS = /(?<!\d)(1[0-2]|0?[1-9])(?=月|[~〜\-–]\d+月)/g;
+const SLASHED_DATE = /(?<![\d/])(?:\d{4}\/)?(\d\d?)\/(\d\d?)(?!\d)/g;
+const BRACKETED = /\([^)]*\)/g;
+const EXCEPTION = /除[くき]|以外|休[業みむ止]|不可|できません|except|closed/i;
+/** 「10月以降」 names no end, and a season of October alone would make a November donor wait a year. */
+const OPEN_ENDED = /以降|から|より|順次|[~〜]\s*$|from/i;
+const OPEN_SEASON_MONTHS = 6;
 const ENGLISH_MONTHS =
   'January February March April May June July August September October November December'.split(' ');
 
@@ -52,15 +58,29 @@ function monthsNamedIn(text: string): number[] {
   return [...(text.match(MONTHS) ?? []).map(Number), ...inEnglish];
 }
 
-/** The window behind a `shipWindow` text, for a gift that was listed without a structured one. */
-export function shippingWindowFromText(shipWindow: string): ShippingWindow {
-  const text = shipWindow.normalize('NFKC');
+function windowNamedIn(text: string): ShippingWindow | undefined {
   const [fromMonth, toMonth] = monthsNamedIn(text);
-  if (fromMonth) return { kind: 'season', fromMonth, toMonth: toMonth ?? fromMonth };
+  if (fromMonth) {
+    const months = OPEN_ENDED.test(text) ? OPEN_SEASON_MONTHS : 1;
+    return { kind: 'season', fromMonth, toMonth: toMonth ?? ((fromMonth + months - 2) % 12) + 1 };
+  }
 
   const [, least, leastUnit, most, unit] = SPAN.exec(text) ?? [];
-  if (!most || !unit) return OPEN_WINDOW;
+  if (!most || !unit) return undefined;
   const maxDays = Math.min(MAX_DAYS, Math.ceil(Number(most) * daysIn(unit)));
   const minDays = Math.floor(Number(least ?? 1) * (least ? daysIn(leastUnit ?? unit) : 1));
   return { kind: 'days', minDays: Math.min(minDays, maxDays), maxDays };
+}
+
+/**
+ * The window behind a `shipWindow` text, for a gift that was listed without a structured one.
+ * A remark, as in 「2週間以内（12月は1か月）」, counts only where the rest names no time.
+ */
+export function shippingWindowFromText(shipWindow: string): ShippingWindow {
+  const text = shipWindow.normalize('NFKC').replace(SLASHED_DATE, '$1月$2日');
+  const [main = '', ...sentences] = text.replace(BRACKETED, ' ').split(/[※。]/);
+  const remarks = [...sentences, ...(text.match(BRACKETED) ?? [])].filter(
+    (remark) => !EXCEPTION.test(remark),
+  );
+  return [main, ...remarks].map(windowNamedIn).find(Boolean) ?? OPEN_WINDOW;
 }

@@ -42,6 +42,13 @@ describe('due dates', () => {
     ['2027年9月上旬～10月下旬', { kind: 'season', fromMonth: 9, toMonth: 10 }],
     ['1-2 months', { kind: 'days', minDays: 30, maxDays: 60 }],
     ['December to February', { kind: 'season', fromMonth: 12, toMonth: 2 }],
+    ['入金確認後2週間以内（12月は1ヶ月程度）', { kind: 'days', minDays: 1, maxDays: 14 }],
+    ['30日以内 ※8月は発送を休止します', { kind: 'days', minDays: 1, maxDays: 30 }],
+    ['通年（12月29日〜1月3日を除く）', { kind: 'days', minDays: 7, maxDays: 60 }],
+    ['収穫しだい（9月〜10月）', { kind: 'season', fromMonth: 9, toMonth: 10 }],
+    ['2027/11/15〜12/25', { kind: 'season', fromMonth: 11, toMonth: 12 }],
+    ['6月中旬頃', { kind: 'season', fromMonth: 6, toMonth: 6 }],
+    ['10月以降、順次発送', { kind: 'season', fromMonth: 10, toMonth: 3 }],
     ['順次発送', { kind: 'days', minDays: 7, maxDays: 60 }],
   ])('the text %s is read as a window', (text, window) => {
     expect(shippingWindowFromText(text)).toEqual(window);
