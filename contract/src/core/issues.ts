@@ -7,6 +7,10 @@ export function rule<T>(holds: (value: T) => boolean, wording: Wording, field?: 
 }
 
 const required: Wording = { ja: '入力してください。', en: 'This is required.' };
+const formatExamples: Partial<Record<string, string>> = {
+  date: '2027-01-06',
+  datetime: '2027-01-06T14:20:00+09:00',
+};
 const grouped = (bound: number | bigint): string => bound.toLocaleString('en-US');
 
 function tooSmall(origin: string, minimum: number | bigint): Wording {
@@ -33,6 +37,13 @@ function wordingOf(issue: z.core.$ZodRawIssue): Wording {
     return { ja: '選択肢から選んでください。', en: 'Choose one of the options.' };
   if (issue.code === 'invalid_type' && (issue.expected === 'int' || issue.expected === 'number')) {
     return { ja: '整数で入力してください。', en: 'Enter a whole number.' };
+  }
+  const example = issue.code === 'invalid_format' ? formatExamples[issue.format] : undefined;
+  if (example) {
+    return {
+      ja: `実在する日付を ${example} の形式で入力してください。`,
+      en: `Enter a real date, written as ${example}.`,
+    };
   }
   return { ja: '形式が正しくありません。', en: 'This is not in the expected form.' };
 }

@@ -97,3 +97,10 @@ test('a full year takes no more entries, but they can still be corrected', async
   );
   expect((await donor.call(updateOutsideDonation, { params: { id }, body: { amount: 1 } })).amount).toBe(1);
 });
+
+test('a date in another spelling is refused with an example', async () => {
+  const body = { ...outsideFields, donatedOn: '2027/3/1' };
+  expect((await (await server.signUp()).refusal(createOutsideDonation, { body })).message).toContain(
+    '2027-01-06',
+  );
+});

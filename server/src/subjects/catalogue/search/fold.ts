@@ -31,6 +31,8 @@ export function fold(text: string): string {
       .replace(variantPattern, (variant) => variants[variant] ?? variant)
       .replace(/(?<=[ぁ-ん])[\p{Pd}−]/gu, 'ー')
       .replace(/(?<=\d),(?=\d{3})/g, '')
+      .replace(/(?<=\d)きろ(?:ぐらむ)?/g, 'kg')
+      .replace(/(?<=\d)ぐらむ/g, 'g')
       // 東京都 holds 京都, so Tokyo goes without its suffix.
       .replaceAll('東京都', '東京')
       .replace(/(?:[\s\p{Ps}\p{Pe}\p{Pi}\p{Pf}\p{Pd}\p{Cc}\p{Cf}・、。,!?/|:;"★☆]|\.(?!\d))+/gu, ' ')
