@@ -13,7 +13,7 @@ export const email = z
     }),
   );
 
-export const newPassword = z.string().min(8).max(128);
+const newPassword = z.string().min(8).max(128);
 export const currentPassword = z.string().min(1).max(128);
 const secretToken = z.string().min(1).max(200);
 const deviceName = line(0, 60).optional();

@@ -51,7 +51,7 @@ export const carrierNames: Record<Carrier, Wording> = {
 /** The slots that all three carriers offer. */
 export const timeSlots = ['any', 'morning', '14-16', '16-18', '18-20', '19-21'] as const;
 export const timeSlot = z.enum(timeSlots);
-export type TimeSlot = z.output<typeof timeSlot>;
+type TimeSlot = z.output<typeof timeSlot>;
 
 export const timeSlotNames: Record<TimeSlot, Wording> = {
   any: { ja: '指定なし', en: 'Any time' },
@@ -64,7 +64,7 @@ export const timeSlotNames: Record<TimeSlot, Wording> = {
 
 export const problemKinds = ['not_arrived', 'damaged', 'spoiled', 'wrong_item', 'other'] as const;
 export const problemKind = z.enum(problemKinds);
-export type ProblemKind = z.output<typeof problemKind>;
+type ProblemKind = z.output<typeof problemKind>;
 
 export const problemKindNames: Record<ProblemKind, Wording> = {
   not_arrived: { ja: '届かない', en: 'It has not arrived' },

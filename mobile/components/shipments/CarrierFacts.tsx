@@ -6,10 +6,12 @@ import { Button, IconButton, Text } from '@/components/common';
 import { useFormat } from '@/i18n';
 import { copyText } from '@/services/clipboard';
 import { openLink } from '@/services/links';
+import { useLargeText } from '@/services/useLargeText';
 
 export function CarrierFacts({ parcel }: { parcel: Parcel }): ReactElement | null {
   const { t } = useTranslation('shipments');
   const { language } = useFormat();
+  const isLarge = useLargeText();
   const { carrier, carrierTrackingNo, trackingUrl } = parcel;
   if (!carrier && !carrierTrackingNo) return null;
   const carrierName = carrier && carrierNames[carrier][language];
@@ -19,12 +21,12 @@ export function CarrierFacts({ parcel }: { parcel: Parcel }): ReactElement | nul
 
   return (
     <View className={`rounded-tile bg-field px-3.5 pt-2.5 ${trackingUrl ? '' : 'pb-2.5'}`}>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <View className={isLarge ? 'items-start' : 'flex-row items-center gap-2'}>
+        <View className={isLarge ? 'w-full' : 'flex-1'}>
           <Text variant="caption" tone="muted">
             {label}
           </Text>
-          <Text variant="heading" selectable>
+          <Text variant={isLarge ? 'small' : 'heading'} bold selectable>
             {carrierTrackingNo ? formatTrackingNo(carrierTrackingNo) : carrierName}
           </Text>
         </View>

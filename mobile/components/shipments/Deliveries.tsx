@@ -11,11 +11,12 @@ import {
   useRefetchOnFocus,
   WorkListBand,
 } from '@/components/common';
+import { RowsSkeleton } from '@/components/skeletons';
 import { useFormat } from '@/i18n';
 import { openTab } from '@/routes/navigation';
 import { useSignedIn } from '@/store/session';
 import { deliveriesQuery } from '@/store/shipments';
-import { DeliveryRow } from './DeliveryRow';
+import { DeliveryRow, PICTURE_SIZE } from './DeliveryRow';
 
 function MonthHeading({ month }: { month: string }): ReactElement {
   const { language } = useFormat();
@@ -49,6 +50,7 @@ function OwnDeliveries(): ReactElement {
       <PagedList
         key={list}
         pages={pages}
+        skeleton={<RowsSkeleton picture={PICTURE_SIZE} />}
         renderItem={(parcel, index) => (
           <View>
             {parcel.month !== pages.items?.[index - 1]?.month && <MonthHeading month={parcel.month} />}

@@ -8,6 +8,8 @@ import { useAppNavigation } from '@/routes/navigation';
 import { ParcelBadges } from './ParcelBadges';
 import { useParcelWords } from './useParcelWords';
 
+export const PICTURE_SIZE = 68;
+
 export function DeliveryRow({ parcel }: { parcel: ListedDelivery }): ReactElement {
   const navigation = useAppNavigation();
   const { language } = useFormat();
@@ -20,7 +22,7 @@ export function DeliveryRow({ parcel }: { parcel: ListedDelivery }): ReactElemen
       className="flex-row items-center gap-3 border-b border-line py-3.5 active:opacity-60"
     >
       <View className="self-start">
-        <GiftPicture path={parcel.giftImage} size={68} />
+        <GiftPicture path={parcel.giftImage} size={PICTURE_SIZE} />
       </View>
       <View className="flex-1 gap-1">
         <ParcelBadges parcel={parcel} />

@@ -52,7 +52,7 @@ describe('the preview', () => {
       {
         donationId: slow.id,
         giftTitle: '新米 10kg',
-        municipalityName: '紋別市',
+        municipalityName: 'Monbetsu, Hokkaido',
         amount: 10_000,
         cancel: 'possible',
       },

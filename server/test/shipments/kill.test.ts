@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { registerDevice, setDemoClock } from '@hometown-tax/contract';
+import { japanYear, registerDevice, setDemoClock } from '@hometown-tax/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { createGift } from '../support/catalogue';
 import { scratchStore } from '../support/database';
@@ -42,6 +42,9 @@ test(
     });
 
     const desk = { operator: await server.signInOperator() };
+    // In June no deadline's reminder joins the one notification.
+    const june = `${japanYear(new Date()) + 1}-06-15`;
+    await desk.operator.call(setDemoClock, { body: { now: `${june}T10:00:00+09:00` } });
     const donor = await server.donor();
     await donor.call(registerDevice, { body: { platform: 'android', token: 'a-phone-token' } });
     const donation = await donateAndPay(donor, await createGift(desk));
@@ -54,7 +57,7 @@ test(
     const operator = await server.signInOperator();
     // The caller may not know whether its event was taken, and sends it again.
     await addEvent({ operator }, donation, 'shipped');
-    await operator.call(setDemoClock, { body: { now: new Date(Date.now() + 3_600_000).toISOString() } });
+    await operator.call(setDemoClock, { body: { now: `${june}T12:00:00+09:00` } });
 
     await expect.poll(() => gateway.delivered.length, { timeout: 60_000 }).toBeGreaterThanOrEqual(1);
     expect(gateway.delivered[0]).toMatchObject({ tokens: ['a-phone-token'], title: 'Your gift has shipped' });

@@ -1,4 +1,10 @@
-import type { GiftAtRisk, previewDeletion } from '@hometown-tax/contract';
+import {
+  type GiftAtRisk,
+  type Language,
+  type Municipality,
+  municipalityLabel,
+  type previewDeletion,
+} from '@hometown-tax/contract';
 import { eq, inArray } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '../../platform/database';
@@ -6,16 +12,19 @@ import type { Services } from '../../platform/services';
 import { pointsBalance } from '../../subjects/campaigns/points';
 import { municipalities } from '../../subjects/catalogue/tables';
 import { openTaskCount } from '../../subjects/deduction/tasks';
+import { municipalityColumns } from '../../subjects/donations/records';
 import { donations } from '../../subjects/donations/tables';
 import { giftsOnTheWay } from '../../subjects/shipments/cancel';
 import { unpaidDonationsOf } from './locking';
 import { deletionDates, mayMissErasure } from './schedule';
 
+type AwaitedGift = Omit<GiftAtRisk, 'municipalityName'> & { municipality: Municipality };
+
 export async function awaitedGifts(
   services: Services,
   db: Db,
   userId: string,
-): Promise<{ count: number; atRisk: GiftAtRisk[] }> {
+): Promise<{ count: number; atRisk: AwaitedGift[] }> {
   const now = services.clock.now();
   const onTheWay = await giftsOnTheWay(services, db, userId);
   const risky = onTheWay.filter((gift) => mayMissErasure(gift.expectedBy, now));
@@ -24,7 +33,7 @@ export async function awaitedGifts(
       id: donations.id,
       giftTitle: donations.giftTitle,
       amount: donations.amount,
-      municipalityName: municipalities.name,
+      municipality: municipalityColumns,
     })
     .from(donations)
     .innerJoin(municipalities, eq(municipalities.id, donations.municipalityId))
@@ -45,6 +54,7 @@ export async function awaitedGifts(
 export async function previewFor(
   services: Services,
   userId: string,
+  language: Language,
 ): Promise<z.input<typeof previewDeletion.reply>> {
   const { db, clock } = services;
   const gifts = await awaitedGifts(services, db, userId);
@@ -54,6 +64,9 @@ export async function previewFor(
     unpaidDonations: (await unpaidDonationsOf(db, userId)).length,
     openTaxSteps: await openTaskCount(db, userId, clock.now()),
     giftsOnTheWay: gifts.count,
-    giftsAtRisk: gifts.atRisk,
+    giftsAtRisk: gifts.atRisk.map((gift) => ({
+      ...gift,
+      municipalityName: municipalityLabel(gift.municipality, language),
+    })),
   };
 }

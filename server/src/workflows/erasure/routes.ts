@@ -16,7 +16,7 @@ import { deletionDates, statusOf } from './schedule';
 const downloadsPerDonor: RateLimit = { name: 'data-download', attempts: 20, seconds: 3600 };
 
 export const erasureRoutes: Route[] = [
-  handle(previewDeletion, ({ services, donor }) => previewFor(services, donor.id)),
+  handle(previewDeletion, ({ services, donor, language }) => previewFor(services, donor.id, language)),
 
   handle(downloadAccountData, async ({ services, donor }) => {
     await services.limiter.consume(downloadsPerDonor, donor.id);
