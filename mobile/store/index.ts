@@ -28,5 +28,7 @@ export function createStore(): AppStore {
       defaults({ immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(api.middleware),
+    // By default the store's news is drawn within an animation frame, which makes that frame a long one.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 }

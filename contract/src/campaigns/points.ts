@@ -5,7 +5,7 @@ import { MAX_POINTS } from './campaign';
 
 export const pointSpendReasons = ['used', 'expired'] as const;
 export const pointReasons = ['campaign', ...pointSpendReasons] as const;
-export type PointReason = (typeof pointReasons)[number];
+type PointReason = (typeof pointReasons)[number];
 
 const grouping = new Intl.NumberFormat('en-US');
 

@@ -64,10 +64,11 @@ export const GiftCard = memo(function GiftCard({ gift, tile, corner }: GiftCardP
         {corner}
       </View>
       <View className={tile ? 'grow' : 'flex-1'}>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted" numberOfLines={tile ? 1 : 2}>
           {municipalityLabel(gift.municipality, format.language)}
         </Text>
-        <Text variant="small" numberOfLines={3} className="grow">
+        {/* Tiles of one height spare the grid a second layout for each row. */}
+        <Text variant="small" numberOfLines={3} className={tile ? 'min-h-[3.75rem] grow' : 'grow'}>
           {gift.title}
         </Text>
         <Text variant="heading">{format.yen(gift.donationAmount)}</Text>

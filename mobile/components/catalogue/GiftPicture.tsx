@@ -1,9 +1,9 @@
 import { colors } from '@theme/tokens';
-import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/common';
 import { apiUrl } from '@/config/apiOrigin';
+import { PictureFill } from './PictureFill';
 
 interface GiftPictureProps {
   path: string | null | undefined;
@@ -25,15 +25,10 @@ export function GiftPicture({ path, size, whole, preview, children }: GiftPictur
       style={{ width: size ?? '100%', backgroundColor: colors.field }}
     >
       {path ? (
-        <Image
-          source={apiUrl(path)}
-          placeholder={preview && { uri: apiUrl(preview) }}
-          placeholderContentFit="cover"
-          recyclingKey={path}
-          accessibilityLabel=""
-          contentFit={whole ? 'contain' : 'cover'}
-          cachePolicy="memory-disk"
-          style={StyleSheet.absoluteFill}
+        <PictureFill
+          url={apiUrl(path)}
+          previewUrl={preview && apiUrl(preview)}
+          fit={whole ? 'contain' : 'cover'}
         />
       ) : (
         <Icon name="gift-outline" size={size ? size / 2.5 : 56} tone="muted" />

@@ -53,6 +53,8 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      // In a browser, each scroll event forces a layout.
+      scrollEventThrottle={Platform.OS === 'web' ? 40 : 16}
       maintainVisibleContentPosition={keepPosition}
       onEndReached={loadMore}
       onEndReachedThreshold={1}

@@ -17,7 +17,7 @@ const httpsRequired = problem(403, 'https_required', {
 });
 
 /** For the app, the console and the server's own pages. SQLite in the browser needs WebAssembly. */
-export function pagePolicy(settings: Settings, frameAncestors: "'none'" | "'self'" = "'none'"): string {
+function pagePolicy(settings: Settings, frameAncestors: "'none'" | "'self'" = "'none'"): string {
   return [
     "default-src 'self'",
     "script-src 'self' 'wasm-unsafe-eval'",

@@ -15,7 +15,7 @@ export const attemptStatuses = [
 export type AttemptStatus = (typeof attemptStatuses)[number];
 
 export const openStatuses = ['sent', 'unknown', 'challenge'] as const satisfies AttemptStatus[];
-export const isOpen = (status: AttemptStatus): boolean => openStatuses.some((open) => open === status);
+const isOpen = (status: AttemptStatus): boolean => openStatuses.some((open) => open === status);
 
 const outcomes = ['refused', 'voided', 'paid', 'refund_due', 'refunded'] as const;
 
