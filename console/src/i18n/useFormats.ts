@@ -10,6 +10,8 @@ import { useLanguage } from './language';
 interface Formats {
   yen: (amount: number) => string;
   number: (value: number) => string;
+  /** A count that stopped at `cap`. */
+  capped: (count: number, cap: number) => string;
   date: (instant: string) => string;
   dateTime: (instant: string) => string;
   prefecture: (name: Prefecture) => string;
@@ -21,6 +23,7 @@ export function useFormats(): Formats {
   return {
     yen: (amount) => formatYen(amount, language),
     number: (value) => value.toLocaleString(language),
+    capped: (count, cap) => `${count.toLocaleString(language)}${count < cap ? '' : '+'}`,
     date: (instant) => formatJapanDate(instant, language),
     dateTime: (instant) => formatJapanDateTime(instant, language),
     prefecture: (name) => prefectureLabel(name, language),

@@ -101,7 +101,7 @@ interface TogglesProps<Value extends string> {
   label: string;
   value: Value;
   onChange: (value: Value) => void;
-  options: (Option<Value> & { count?: number })[];
+  options: (Option<Value> & { count?: string })[];
 }
 
 /** The dark strip of pills above a work list. */

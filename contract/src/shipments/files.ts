@@ -6,6 +6,7 @@ import { carrier } from './vocabulary';
 export const MAX_SHIPMENT_IMPORT_ROWS = 100_000;
 const MAX_SHIPMENT_IMPORT_BYTES = 40 * 1024 * 1024;
 export const MAX_EXPORTED_PARCELS = 5000;
+export const SUPPLIER_COUNT_CAP = 1000;
 /** Without `dueBy`, an export takes the parcels whose window opens within this many days. */
 export const EXPORT_LEAD_DAYS = 14;
 
@@ -32,9 +33,9 @@ export const listExportableSuppliers = endpoint({
   method: 'GET',
   path: '/operator/shipments/suppliers',
   access: 'operator',
-  summary: 'List suppliers with how many parcels an export would take from each',
+  summary: `List suppliers with how many parcels wait for an export, counted up to ${SUPPLIER_COUNT_CAP}`,
   query: pageQuery.extend({ dueBy: day.optional(), q: line(0, 100).optional() }),
-  reply: listOf(z.object({ supplier: z.string(), parcelCount: z.int(), firstDueTo: z.string() })),
+  reply: listOf(z.object({ supplier: z.string(), parcelCount: z.int(), firstDueFrom: z.string() })),
 });
 
 export const parcelExport = z.object({

@@ -5,6 +5,7 @@ import {
   downloadParcelExport,
   listAuditLog,
   listExportableSuppliers,
+  PAGE_SIZE,
   revealParcelAddress,
 } from '@hometown-tax/contract';
 import iconv from 'iconv-lite';
@@ -58,6 +59,25 @@ test("an export takes one supplier's due parcels, marks them preparing, and leav
   expect((await exportFor({ supplier: '山田農園', dueBy: '2027-07-31' })).parcelCount).toBe(1);
   await addEvent(server, recurring.donation, 'shipped', { parcel: 1 });
   expect(await rowsOf(batch)).toEqual([]);
+});
+
+test('waiting suppliers are paged, past those that do not match or have nothing due', async () => {
+  const names = Array.from({ length: PAGE_SIZE + 2 }, (_, index) => `Farm ${index + 10}`);
+  for (const supplier of [...names, 'Dairy', 'Farm 10']) await paidGift(server, { supplier });
+  await paidGift(server, { supplier: 'Farm 00', shipWindow: '11月〜12月' });
+  const list = (query) => server.operator.call(listExportableSuppliers, { query: { q: 'farm', ...query } });
+
+  const first = await list({});
+  const second = await list({ page: first.nextPage });
+  expect([first.items.length, second.nextPage]).toEqual([PAGE_SIZE, null]);
+  expect([...first.items, ...second.items]).toMatchObject(
+    names.map((supplier) => ({ supplier, parcelCount: supplier === 'Farm 10' ? 2 : 1 })),
+  );
+  expect((await list({ dueBy: '2027-11-01' })).items[0]).toEqual({
+    supplier: 'Farm 00',
+    parcelCount: 1,
+    firstDueFrom: '2027-11-01',
+  });
 });
 
 test('two exports at once hand each parcel over once', async () => {

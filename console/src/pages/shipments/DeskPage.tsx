@@ -1,6 +1,7 @@
-import { countShipmentQueues, parcelQueues } from '@hometown-tax/contract';
+import { countShipmentQueues, parcelQueues, QUEUE_COUNT_CAP } from '@hometown-tax/contract';
 import { useState, type ReactElement } from 'react';
 import { useReply } from '@/api';
+import { useFormats } from '@/i18n';
 import { Button, Page, SearchBox, Toggles, useFilter } from '@/parts';
 import { AttentionQueue } from './Attention';
 import { ParcelList } from './ParcelList';
@@ -11,6 +12,7 @@ const COUNTS_REFRESH_MS = 30_000;
 
 export function DeskPage(): ReactElement {
   const t = useTexts();
+  const format = useFormats();
   const [named, setQueue] = useFilter('queue');
   const queue = queues.find((known) => known === named) ?? 'to_prepare';
   // A tracking number leads to a person, so it stays out of the address bar and its history.
@@ -36,7 +38,11 @@ export function DeskPage(): ReactElement {
             label={t('queues')}
             value={queue}
             onChange={setQueue}
-            options={queues.map((value) => ({ value, label: t(value), count: counts?.[value] }))}
+            options={queues.map((value) => ({
+              value,
+              label: t(value),
+              count: counts && format.capped(counts[value], QUEUE_COUNT_CAP),
+            }))}
           />
           {queue === 'attention' ? <AttentionQueue /> : <ParcelList key={queue} queue={queue} />}
         </>

@@ -7,6 +7,7 @@ import {
   listExportableSuppliers,
   listParcelExports,
   MAX_EXPORTED_PARCELS,
+  SUPPLIER_COUNT_CAP,
   type ParcelExport,
 } from '@hometown-tax/contract';
 import { Download } from 'lucide-react';
@@ -76,8 +77,12 @@ function Waiting({ save }: { save: Save }): ReactElement {
         empty={t('noneWaiting')}
         columns={[
           { head: desk('supplier'), cell: ({ supplier }) => supplier },
-          { head: t('firstDue'), cell: ({ firstDueTo }) => format.date(firstDueTo), nowrap: true },
-          { head: t('parcels'), cell: ({ parcelCount }) => format.number(parcelCount), end: true },
+          { head: t('firstDue'), cell: ({ firstDueFrom }) => format.date(firstDueFrom), nowrap: true },
+          {
+            head: t('parcels'),
+            cell: ({ parcelCount }) => format.capped(parcelCount, SUPPLIER_COUNT_CAP),
+            end: true,
+          },
           {
             head: desk('actions'),
             end: true,

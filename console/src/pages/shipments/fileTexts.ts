@@ -17,7 +17,7 @@ export const useFileTexts = defineTexts('shipmentFiles', {
   waiting: { ja: '未出力の荷物', en: 'Waiting to be exported' },
   noneWaiting: { ja: 'この条件で出力できる荷物はありません。', en: 'No parcel is waiting for this date.' },
   parcels: { ja: '件数', en: 'Parcels' },
-  firstDue: { ja: '最も早い期限', en: 'Earliest due' },
+  firstDue: { ja: '最も早いお届け予定日', en: 'First due from' },
   exportOne: { ja: '出力', en: 'Export' },
   exportFor: { ja: '{{supplier}} の荷物を出力', en: 'Export the parcels of {{supplier}}' },
   exportAll: { ja: '全事業者分を出力', en: 'Export every supplier' },

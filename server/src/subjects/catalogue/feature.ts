@@ -42,6 +42,7 @@ export const catalogueFeature: Feature = {
       'donationAmount',
       'pictures',
       'stock',
+      'soldOut',
       'shipWindow',
       'window',
       'temperature',

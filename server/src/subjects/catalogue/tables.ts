@@ -47,6 +47,8 @@ export const gifts = pgTable(
     pictures: text('pictures').array().notNull(),
     /** Null is unlimited. */
     stock: integer('stock'),
+    /** Indexed in place of `stock`, so that only taking the last one writes to an index. */
+    soldOut: boolean('sold_out').generatedAlwaysAs(sql`stock = 0`),
     shipWindow: text('ship_window').notNull(),
     window: jsonb('window').$type<ShippingWindow>().notNull(),
     temperature: text('temperature').$type<Temperature>().notNull(),
@@ -63,9 +65,15 @@ export const gifts = pgTable(
     uniqueIndex('gifts_sku').on(gift.sku),
     index('gifts_newest').on(gift.createdAt, gift.id),
     index('gifts_municipality').on(gift.municipalityId, gift.createdAt, gift.id),
+    index('gifts_sold_out')
+      .on(gift.createdAt, gift.id)
+      .where(sql`sold_out`),
+    index('gifts_withdrawn')
+      .on(gift.createdAt, gift.id)
+      .where(sql`not active`),
   ],
 );
-export type GiftRow = typeof gifts.$inferSelect;
+export type GiftRow = Omit<typeof gifts.$inferSelect, 'soldOut'>;
 
 /** What a search tests and sorts by. Every sort value is a double, so one kind of cursor serves them all. */
 const searchColumns = {

@@ -6,7 +6,7 @@ import {
   type ManagedGift,
   type ManagedMunicipality,
 } from '@hometown-tax/contract';
-import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../platform/database';
 import { newestFirst, pageOf, readCursor } from '../../platform/paging';
@@ -66,7 +66,7 @@ async function skuOrKeywords(db: Db, typed: string): Promise<SQL> {
   return (await db.$count(gifts, hasSku)) > 0 ? hasSku : matchesKeywords(typed);
 }
 
-const troubles = { sold_out: eq(gifts.stock, 0), withdrawn: eq(gifts.active, false) };
+const troubles = { sold_out: sql`${gifts.soldOut}`, withdrawn: not(gifts.active) };
 
 export async function managedGifts(
   db: Db,

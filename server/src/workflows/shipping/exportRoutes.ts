@@ -10,9 +10,11 @@ import {
   listParcelExports,
   MAX_EXPORTED_PARCELS,
   PAGE_SIZE,
+  SUPPLIER_COUNT_CAP,
+  type ReplyOf,
 } from '@hometown-tax/contract';
-import { and, count, eq, gt, lte, sql } from 'drizzle-orm';
-import type { Tx } from '../../platform/database';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { rawRows, type Tx } from '../../platform/database';
 import { isAnyOf } from '../../platform/database/bulk';
 import { handle } from '../../platform/http';
 import { newestFirst, pageOf, readCursor } from '../../platform/paging';
@@ -32,26 +34,29 @@ type ExportRow = typeof parcelExports.$inferSelect;
 const dueByOr = (given: string | undefined, { clock }: Services): string =>
   given ?? addDays(japanDay(clock.now()), EXPORT_LEAD_DAYS);
 
+/** Steps through the index from one supplier's first parcel to the next's, so a backlog adds no work. */
 const listSuppliers = handle(listExportableSuppliers, async ({ services, query }) => {
   const after = readCursor(query.page, line(0, 200));
-  const rows = await services.db
-    .select({
-      supplier: parcels.supplier,
-      parcelCount: count(),
-      firstDueTo: sql<string>`min(${parcels.dueTo})::text`,
-    })
-    .from(parcels)
-    .where(
-      and(
-        isExportable,
-        lte(parcels.dueFrom, dueByOr(query.dueBy, services)),
-        after === undefined ? undefined : gt(parcels.supplier, after),
-        query.q ? sql`strpos(lower(${parcels.supplier}), lower(${query.q})) > 0` : undefined,
-      ),
-    )
-    .groupBy(parcels.supplier)
-    .orderBy(parcels.supplier)
-    .limit(PAGE_SIZE + 1);
+  const dueBy = dueByOr(query.dueBy, services);
+  const firstParcel = (where: SQL): SQL => sql`
+    select supplier, due_from,
+      due_from <= ${dueBy} and strpos(lower(supplier), lower(${query.q ?? ''})) > 0 as is_wanted
+    from ${parcels} where ${isExportable} and ${where} order by supplier, due_from limit 1`;
+  const rows = await rawRows<ReplyOf<typeof listExportableSuppliers>['items'][number]>(
+    services.db,
+    sql`with recursive steps as (
+      select *, is_wanted::int as wanted_so_far
+      from (${firstParcel(after === undefined ? sql`true` : sql`supplier > ${after}`)}) first
+      union all
+      select next.*, steps.wanted_so_far + next.is_wanted::int
+      from steps, lateral (${firstParcel(sql`supplier > steps.supplier`)}) next
+      where steps.wanted_so_far <= ${PAGE_SIZE})
+    select supplier, due_from::text as "firstDueFrom", (
+      select count(*)::int from (
+        select from ${parcels} where ${isExportable} and supplier = steps.supplier and due_from <= ${dueBy}
+        order by due_from limit ${SUPPLIER_COUNT_CAP}) counted) as "parcelCount"
+    from steps where is_wanted order by wanted_so_far`,
+  );
   return pageOf(rows, ({ supplier }) => supplier);
 });
 
