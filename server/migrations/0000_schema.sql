@@ -128,6 +128,7 @@ CREATE TABLE "gifts" (
 	"donation_amount" bigint NOT NULL,
 	"pictures" text[] NOT NULL,
 	"stock" integer,
+	"sold_out" boolean GENERATED ALWAYS AS (stock = 0) STORED,
 	"ship_window" text NOT NULL,
 	"window" jsonb NOT NULL,
 	"temperature" text NOT NULL,
@@ -507,6 +508,8 @@ CREATE INDEX "gift_search_lookup" ON "gift_search" USING gin ("lookup_keys") WIT
 CREATE UNIQUE INDEX "gifts_sku" ON "gifts" USING btree ("sku");--> statement-breakpoint
 CREATE INDEX "gifts_newest" ON "gifts" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "gifts_municipality" ON "gifts" USING btree ("municipality_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "gifts_sold_out" ON "gifts" USING btree ("created_at","id") WHERE sold_out;--> statement-breakpoint
+CREATE INDEX "gifts_withdrawn" ON "gifts" USING btree ("created_at","id") WHERE not active;--> statement-breakpoint
 CREATE UNIQUE INDEX "deduction_plans_user_year" ON "deduction_plans" USING btree ("user_id","fiscal_year");--> statement-breakpoint
 CREATE INDEX "deduction_plans_balance_reminder" ON "deduction_plans" USING btree ("balance_reminder_at") WHERE balance_reminder_at is not null;--> statement-breakpoint
 CREATE INDEX "outside_donations_user_year" ON "outside_donations" USING btree ("user_id","fiscal_year");--> statement-breakpoint

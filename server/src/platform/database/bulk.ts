@@ -70,7 +70,7 @@ export async function updateMany<Table extends PgTable>(
 export function upsertRows<Table extends PgTable>(
   table: Table,
   { key, keep = [] }: { key: Field<Table>; keep?: Field<Table>[] },
-): (db: Db, rows: Table['$inferSelect'][]) => Promise<unknown> {
+): (db: Db, rows: Required<Table['$inferInsert']>[]) => Promise<unknown> {
   const fields = Object.keys(getTableColumns(table)).filter((field) => !columnOf(table, field).generated);
   const changing = fields.filter((field) => ![key, ...keep].includes(field));
   const incoming = columnsOf(table, changing, 'excluded.');
