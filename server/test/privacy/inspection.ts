@@ -41,11 +41,18 @@ export async function filesOf(folder) {
   return files;
 }
 
+const RANDOM_IDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|F\d{11}/g;
+
+/** Among thousands of ids and receipt numbers, a short number turns up by chance. */
+const holds = (content, text) =>
+  content.includes(text) &&
+  (!/^\d{1,7}$/.test(text) || content.toString('latin1').replace(RANDOM_IDS, ' ').includes(text));
+
 /** Where each of the named values can be read, as `salary in plans.inputs`. */
 export const sightings = (values, places) =>
   Object.entries(places).flatMap(([place, content]) =>
     Object.entries(values)
-      .filter(([, value]) => content.includes(String(value)))
+      .filter(([, value]) => holds(content, String(value)))
       .map(([name]) => `${name} in ${place}`),
   );
 
