@@ -531,7 +531,7 @@ CREATE INDEX "queued_pushes_device" ON "queued_pushes" USING btree ("device_id",
 CREATE INDEX "queued_pushes_age" ON "queued_pushes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "audit_log_newest" ON "audit_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "payment_attempts_user" ON "payment_attempts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "payment_attempts_user" ON "payment_attempts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "payment_attempts_donation" ON "payment_attempts" USING btree ("donation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_attempts_one_open" ON "payment_attempts" USING btree ("donation_id") WHERE status in ('sent', 'unknown', 'challenge');--> statement-breakpoint
 CREATE INDEX "payment_attempts_check" ON "payment_attempts" USING btree ("check_at") WHERE check_at is not null;--> statement-breakpoint

@@ -20,7 +20,7 @@ export interface Limiter {
   refund(limit: RateLimit, key: string): Promise<void>;
 }
 
-const tooManyAttempts = problem(429, 'rate_limited', {
+export const tooManyAttempts = problem(429, 'rate_limited', {
   ja: '試行回数が上限に達しました。しばらく待ってからもう一度お試しください。',
   en: 'Too many attempts. Please wait a while and try again.',
 });

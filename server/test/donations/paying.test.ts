@@ -1,6 +1,7 @@
 import { cancelOwnDonation, getPaymentOptions, payDonation } from '@hometown-tax/contract';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { CARDS, cardOf, pay } from '../support/donations';
+import { createGift } from '../support/catalogue';
+import { CARDS, cardOf, donateAndPay, pay } from '../support/donations';
 import { useServer } from '../support/server';
 import {
   about,
@@ -67,6 +68,15 @@ describe('a card', () => {
     expect(
       (await donor.refusal(payDonation, { ...about(donation), body: { card: CARDS.accepted } })).status,
     ).toBe(429);
+    const other = await unpaidDonation(server);
+    expect((await pay(other.donor, other.donation)).state).toBe('paid');
+    await server.advance(minutes(10));
+    expect((await pay(donor, donation)).state).toBe('paid');
+  });
+
+  it('that pays is never counted against the donor', async () => {
+    const [donor, gift] = [await server.donor(), await createGift(server)];
+    for (let count = 0; count < 22; count++) expect((await donateAndPay(donor, gift)).state).toBe('paid');
   });
 });
 

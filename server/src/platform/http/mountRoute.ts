@@ -43,8 +43,17 @@ async function identify(
   throw forbidden();
 }
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** Compiled at its first use, so that the server starts quickly and rare routes take no memory. */
+function compiled(schema: z.ZodType): z.ZodType {
+  const fast = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, fast);
+  return fast;
+}
+
 function parseInput(schema: z.ZodType | undefined, input: unknown, language: Language): unknown {
-  const parsed = schema?.safeParse(input, wordedIn[language]);
+  const parsed = schema && compiled(schema).safeParse(input, wordedIn[language]);
   const issue = parsed?.error?.issues[0];
   if (!issue) return parsed?.data;
   throw invalidInput({
@@ -71,8 +80,6 @@ export function mountRoute(
   { endpoint, handler }: Route,
 ): void {
   const { access, upload } = endpoint;
-  // Compiled at its first use, so that the server starts quickly and rare routes take no memory.
-  let replySchema: z.ZodType | undefined;
   app.route({
     method: endpoint.method,
     url: endpoint.path,
@@ -106,7 +113,7 @@ export function mountRoute(
       } as never);
       if (endpoint.reply === 'file') return sendFile(reply, answer as FileReply);
       // Parsing drops whatever the contract does not name, so a stray column never reaches a client.
-      return (replySchema ??= z.compile(endpoint.reply)).parse(answer);
+      return compiled(endpoint.reply).parse(answer);
     },
   });
 }

@@ -21,7 +21,7 @@ export const paymentAttempts = pgTable(
     checkAt: instantColumn('check_at'),
   },
   (attempt) => [
-    index('payment_attempts_user').on(attempt.userId),
+    index('payment_attempts_user').on(attempt.userId, attempt.createdAt),
     index('payment_attempts_donation').on(attempt.donationId),
     uniqueIndex('payment_attempts_one_open').on(attempt.donationId).where(attemptIsOpen),
     index('payment_attempts_check')
