@@ -43,6 +43,19 @@ test("changing an operator's password ends their other sessions, and signing out
   expect((await (await added.signIn('another-long-password')).send(listOperators)).status).toBe(200);
 });
 
+test('an operator cannot choose a common password, for themselves or a colleague', async () => {
+  const added = await colleague('fourth@example.com');
+  const [session, password] = [await added.signIn(), 'qwerty123456'];
+  const change = { currentPassword: added.body.password, newPassword: password };
+  expect([
+    await session.refusal(addOperator, { body: { email: 'fifth@example.com', password } }),
+    await session.refusal(changeOperatorPassword, { body: change }),
+  ]).toMatchObject([
+    { code: 'common_password', field: 'password' },
+    { code: 'common_password', field: 'newPassword' },
+  ]);
+});
+
 test('the demo clock moves forward only', async () => {
   await server.setClock('2027-12-31T23:00:00+09:00');
   expect((await server.guest.call(getService)).now).toMatch(/^2027-12-31T14:0/);

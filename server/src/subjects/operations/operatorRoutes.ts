@@ -8,6 +8,7 @@ import {
   removeOperator,
 } from '@hometown-tax/contract';
 import { and, eq, ne } from 'drizzle-orm';
+import { refuseCommonPassword } from '../../platform/commonPasswords';
 import { handle, type Route } from '../../platform/http';
 import { newestFirst, pageOf, wholeList } from '../../platform/paging';
 import { hashPassword, passwordMatches, wrongCredentials, wrongPassword } from '../../platform/passwords';
@@ -52,6 +53,7 @@ export const operatorRoutes: Route[] = [
   handle(changeOperatorPassword, async ({ services, operator, body, request }) => {
     if (!(await operatorWith(services, operator.email, body.currentPassword, request.ip)))
       throw wrongPassword({ field: 'currentPassword' });
+    await refuseCommonPassword(body.newPassword, 'newPassword');
     const passwordHash = await hashPassword(body.newPassword);
     await services.transaction(async (tx) => {
       await tx.update(operators).set({ passwordHash }).where(eq(operators.id, operator.id));
@@ -69,6 +71,7 @@ export const operatorRoutes: Route[] = [
   ),
 
   handle(addOperator, async ({ services, body }) => {
+    await refuseCommonPassword(body.password, 'password');
     const added = await createOperator(services, body.email, body.password);
     if (!added) throw operatorExists({ field: 'email' });
     return added;
