@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createGift, getManagedGift, listGifts, updateGift } from '@hometown-tax/contract';
+import { createGift, getManagedGift, listGifts, updateGift, uploadPicture } from '@hometown-tax/contract';
 import sharp from 'sharp';
 import { expect, expectAccessible, test } from '../support';
 
@@ -30,7 +30,13 @@ test('an operator lists a gift with a picture, and donors find it', async ({ ope
   const buffer = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'blue' } })
     .png()
     .toBuffer();
+  const held = [];
+  await page.route(`**${uploadPicture.path}`, (request) => void held.push(request));
   await page.getByLabel('Add a picture').setInputFiles({ name: 'candle.png', mimeType: 'image/png', buffer });
+  await expect.poll(() => held.length).toBe(1);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('A picture is still being sent.')).toBeInViewport();
+  await held[0].continue();
   await expect(page.getByRole('img', { name: 'Picture 1' })).toHaveJSProperty('naturalWidth', 64);
   await page.getByRole('button', { name: 'Save' }).click();
 

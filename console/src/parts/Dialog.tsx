@@ -27,7 +27,7 @@ export function Dialog({ title, onClose, children, wide, warning }: DialogProps)
     <dialog
       ref={element}
       aria-labelledby={titleId}
-      className={`w-full space-y-5 rounded-sheet bg-page p-7 text-body ${wide ? 'max-w-2xl' : 'max-w-md'}`}
+      className={`w-[calc(100%-1.5rem)] space-y-5 rounded-sheet bg-page p-5 sm:p-7 text-body ${wide ? 'max-w-2xl' : 'max-w-md'}`}
       onKeyDown={(event) => {
         // The browser's own handling of a second Escape closes a dialog without asking.
         if (event.key !== 'Escape' || event.nativeEvent.isComposing) return;
@@ -57,6 +57,8 @@ interface ConfirmProps {
   onConfirm: () => unknown;
   onClose: () => void;
   children?: ReactNode;
+  /** Everyday work. Red is kept for what takes something away. */
+  routine?: boolean;
 }
 
 export function ConfirmDialog({
@@ -65,6 +67,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
   children,
+  routine,
 }: ConfirmProps): ReactElement {
   const t = useCommonTexts();
   const [failure, setFailure] = useState<string>();
@@ -82,9 +85,9 @@ export function ConfirmDialog({
     <Dialog warning title={question} onClose={onClose}>
       {children && <div className="text-center text-muted">{children}</div>}
       {failure && <Notice tone="bad">{failure}</Notice>}
-      <div className="grid grid-cols-2 gap-3">
+      <div className="flex flex-wrap gap-3 *:grow *:basis-32">
         <Button onClick={onClose}>{t('back')}</Button>
-        <Button tone="danger" onClick={confirm}>
+        <Button tone={routine ? 'main' : 'danger'} onClick={confirm}>
           {confirmLabel}
         </Button>
       </div>

@@ -12,6 +12,8 @@ export interface Column<Row> {
   /** Figures and buttons sit on the right, on one line. */
   end?: boolean;
   nowrap?: boolean;
+  /** Japanese breaks anywhere, so a crowded table would squeeze a long text to one letter a line. */
+  prose?: boolean;
 }
 
 interface TableProps<Row> {
@@ -21,7 +23,11 @@ interface TableProps<Row> {
 }
 
 const cellClasses = ({ end, nowrap }: Pick<Column<never>, 'end' | 'nowrap'>): string =>
-  `px-4 py-2.5 ${end ? 'text-right tabular-nums' : 'text-left'} ${end || nowrap ? 'whitespace-nowrap' : ''}`;
+  `px-4 text-left md:py-2.5 ${end ? 'tabular-nums md:text-right' : ''} ${end || nowrap ? 'md:whitespace-nowrap' : ''}`;
+
+/** In a narrow window each row becomes a list of labelled cells, so that its buttons stay in sight. */
+const stackedCell = `max-md:flex max-md:items-baseline max-md:gap-3 max-md:py-1
+  before:w-20 before:shrink-0 before:text-xs before:text-muted max-md:before:content-[attr(data-head)]`;
 
 export function Table<Row>({
   label,
@@ -32,8 +38,8 @@ export function Table<Row>({
   return (
     // A wide table scrolls sideways, which the keyboard can do only if this takes focus.
     <div tabIndex={0} className="relative overflow-x-auto rounded-card border border-line">
-      <table aria-label={label} className="w-full">
-        <thead className="whitespace-nowrap bg-accent text-xs text-page">
+      <table aria-label={label} className="w-full max-md:block">
+        <thead className="whitespace-nowrap bg-accent text-xs text-page max-md:hidden">
           <tr>
             {columns.map((column) => (
               <th key={column.head} scope="col" className={`h-10 ${cellClasses(column)}`}>
@@ -42,12 +48,16 @@ export function Table<Row>({
             ))}
           </tr>
         </thead>
-        <tbody className="divide-y divide-line break-words">
+        <tbody className="divide-y divide-line break-words max-md:block">
           {rows.map((row) => (
-            <tr key={rowKey(row)} className="h-12">
+            <tr key={rowKey(row)} className="max-md:block max-md:py-2 md:h-12">
               {columns.map((column) => (
-                <td key={column.head} className={`max-w-md ${cellClasses(column)}`}>
-                  {column.cell(row)}
+                <td
+                  key={column.head}
+                  data-head={column.head}
+                  className={`md:max-w-md ${stackedCell} ${cellClasses(column)} ${column.prose ? 'md:min-w-56' : 'md:break-keep'}`}
+                >
+                  <div className="min-w-0">{column.cell(row)}</div>
                 </td>
               ))}
             </tr>

@@ -115,7 +115,7 @@ export function Toggles<Value extends string>({
     <div
       role="group"
       aria-label={label}
-      className="flex flex-wrap gap-1 rounded-pill bg-band p-1.5 text-page"
+      className="flex flex-wrap gap-1 rounded-sheet bg-band p-1.5 text-page"
     >
       {options.map((option) => (
         <button

@@ -13,3 +13,4 @@ export * from './status';
 export * from './Table';
 export * from './texts';
 export * from './toasts';
+export * from './useGoBack';

@@ -28,7 +28,7 @@ export const toastFailure = (error: unknown): void => show((error as Error).mess
 export function Toasts(): ReactElement {
   const t = useCommonTexts();
   return (
-    <div role="status" className="fixed right-6 top-6 z-10 flex max-w-sm flex-col gap-2">
+    <div role="status" className="fixed inset-x-5 bottom-20 z-10 mx-auto flex w-fit max-w-md flex-col gap-2">
       {shown.useValue().map(({ key, message, failed }) => (
         <div
           key={key}
@@ -39,7 +39,7 @@ export function Toasts(): ReactElement {
           ) : (
             <CircleCheck className="shrink-0 text-good" />
           )}
-          <p className="grow py-2">{message}</p>
+          <p className="min-w-0 grow break-words py-2">{message}</p>
           <button
             aria-label={t('close')}
             className="grid size-11 shrink-0 place-items-center rounded-full outline-highlight"

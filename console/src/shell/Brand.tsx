@@ -6,8 +6,8 @@ import { useCommonTexts } from '@/parts';
 export function Brand(): ReactElement {
   const t = useCommonTexts();
   return (
-    <div className="flex items-center gap-3">
-      <img src={`${import.meta.env.BASE_URL}icon.png`} alt="" className="size-10 rounded-tile" />
+    <div className="flex items-center gap-2 whitespace-nowrap">
+      <img src={`${import.meta.env.BASE_URL}icon.png`} alt="" className="size-9 rounded-tile" />
       <p className="text-xs leading-snug">
         <span className="block text-base font-bold leading-snug">{t('product')}</span>
         {t('console')}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { useSession, type Session } from '@/api';
 import { Toasts } from '@/parts';
@@ -11,10 +11,10 @@ function Desk({ session: { operator, expired } }: { session: Session }): ReactEl
   const content = useRef<HTMLElement>(null);
   const { pathname } = useLocation();
   // The keyboard goes on from the top of a new page, not from the menu.
-  useEffect(() => content.current?.focus({ preventScroll: true }), [pathname]);
+  useLayoutEffect(() => content.current?.focus({ preventScroll: true }), [pathname]);
 
   return (
-    <div className="min-h-screen md:flex">
+    <div className="min-h-screen lg:flex">
       <button
         className="fixed left-3 top-3 z-20 -translate-y-20 rounded-pill bg-highlight px-5 py-3 font-bold focus:translate-y-0"
         onClick={() => content.current?.focus()}

@@ -44,7 +44,10 @@ export function SignInPage(): ReactElement {
         <div className="space-y-5 rounded-sheet bg-page p-8">
           <h1 className="text-2xl font-bold text-ink">{t('signIn')}</h1>
           <SignInForm />
-          <p className="border-t border-line pt-4 text-xs leading-relaxed text-muted">{t('forgotten')}</p>
+          <p className="border-t border-line pt-4 text-xs leading-relaxed text-muted">
+            {t('forgotten')}
+            <code className="mt-1 block">hometown-tax reset-operator &lt;{t('email')}&gt;</code>
+          </p>
         </div>
       </div>
     </main>

@@ -6,8 +6,8 @@ export const useShellTexts = defineTexts('shell', {
   email: { ja: 'メールアドレス', en: 'Email' },
   password: { ja: 'パスワード', en: 'Password' },
   forgotten: {
-    ja: 'パスワードを忘れた場合は、ほかの担当者にアカウントの再登録を依頼してください。',
-    en: 'If you have forgotten your password, ask another operator to add you again.',
+    ja: 'パスワードを忘れた場合は、サーバーの管理者に次のコマンドで再発行を依頼してください。',
+    en: 'Forgot your password? Whoever runs the server can issue a new one:',
   },
   expired: { ja: 'もう一度ログインしてください', en: 'Sign in again' },
   expiredDetail: {

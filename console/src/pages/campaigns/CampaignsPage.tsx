@@ -33,7 +33,7 @@ export function CampaignsPage(): ReactElement {
         empty={t('noCampaigns')}
         rowKey={({ id }) => id}
         columns={[
-          { head: t('title'), cell: ({ title }) => <b>{title}</b> },
+          { head: t('title'), prose: true, cell: ({ title }) => <b>{title}</b> },
           { head: t('status'), cell: ({ status }) => <Badge tone={statusTones[status]}>{t(status)}</Badge> },
           { head: t('startAt'), cell: ({ startAt }) => format.dateTime(startAt) },
           { head: t('endAt'), cell: ({ endAt }) => format.dateTime(endAt) },

@@ -43,7 +43,9 @@ function RefundButton({ charge }: { charge: UnmatchedCharge }): ReactElement {
           confirmLabel={t('refundCharge')}
           onClose={() => setIsAsking(false)}
           onConfirm={() => refund({ params: { id: charge.id } }).then(() => toast(t('refundQueued')))}
-        />
+        >
+          {t('refundEffect')}
+        </ConfirmDialog>
       )}
     </>
   );
@@ -56,7 +58,7 @@ function Mismatches({ period }: { period: Period }): ReactElement {
   return (
     <PagedTable
       label={t('chargeCheck')}
-      pages={usePages(listUnmatchedCharges, { query: period })}
+      pages={usePages(listUnmatchedCharges, { query: period }, { gcTime: 0 })}
       rowKey={({ id }) => id}
       empty={t('allMatch')}
       columns={[
@@ -91,7 +93,7 @@ export function ChargeCheckPage(): ReactElement {
           <PeriodFields />
         </Form>
       </div>
-      {period && <Mismatches period={period} />}
+      {period && <Mismatches key={form.formState.submitCount} period={period} />}
     </Page>
   );
 }

@@ -9,10 +9,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { useReply } from '@/api';
 import { useFormats, useLanguage } from '@/i18n';
-import { Facts, Loaded, Page, Section } from '@/parts';
+import { ButtonLink, Facts, Loaded, Page, Section } from '@/parts';
 import { CancelButton } from './CancelButton';
 import { StateBadge } from './StateBadge';
 import { useTexts } from './texts';
+
+const REFUND_POLL_MS = 3000;
 
 function DonationFacts({ donation }: { donation: OperatorDonation }): ReactElement {
   const t = useTexts();
@@ -58,15 +60,29 @@ function Timeline({ timeline }: Pick<OperatorDonation, 'timeline'>): ReactElemen
 export function DonationPage(): ReactElement {
   const t = useTexts();
   const { id = '' } = useParams();
-  const reply = useReply(operatorGetDonation, { params: { id } });
+  const reply = useReply(
+    operatorGetDonation,
+    { params: { id } },
+    { refetchInterval: ({ state }) => state.data?.refund === 'due' && REFUND_POLL_MS },
+  );
   const shown = reply.data;
   return (
     <Page
       title={shown?.receiptNo ?? t('donations')}
       backTo="/donations"
       actions={
-        shown &&
-        canMoveDonation(shown.state, 'cancelled') && <CancelButton id={id} receiptNo={shown.receiptNo} />
+        shown && (
+          <>
+            {shown.paidAt && (
+              <ButtonLink tone="quiet" to="/shipments" state={shown.receiptNo}>
+                {t('parcels')}
+              </ButtonLink>
+            )}
+            {canMoveDonation(shown.state, 'cancelled') && (
+              <CancelButton id={id} receiptNo={shown.receiptNo} />
+            )}
+          </>
+        )
       }
     >
       <Loaded reply={reply}>

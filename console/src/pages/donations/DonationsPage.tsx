@@ -54,7 +54,7 @@ export function DonationsPage(): ReactElement {
           },
           { head: t('createdAt'), nowrap: true, cell: (row) => format.dateTime(row.createdAt) },
           { head: t('municipality'), cell: (row) => municipalityLabel(row.municipality, language) },
-          { head: t('gift'), cell: (row) => `${row.giftTitle} × ${row.quantity}` },
+          { head: t('gift'), prose: true, cell: (row) => `${row.giftTitle} × ${row.quantity}` },
           { head: t('amount'), end: true, cell: (row) => format.yen(row.amount) },
           { head: t('state'), cell: (row) => <StateBadge state={row.state} /> },
         ]}

@@ -5,7 +5,7 @@ import { useTexts } from './texts';
 export function PeriodFields(): ReactElement {
   const t = useTexts();
   return (
-    <div className="grid grid-cols-2 gap-4">
+    <div className="grid gap-4 sm:grid-cols-2">
       <TextField name="from" label={t('from')} type="date" />
       <TextField name="to" label={t('to')} type="date" />
     </div>

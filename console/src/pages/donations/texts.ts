@@ -31,6 +31,7 @@ export const useTexts = defineTexts('donations', {
   refund_due: { ja: '手続き中', en: 'In progress' },
   refund_done: { ja: '完了', en: 'Done' },
   details: { ja: '申込内容', en: 'Details' },
+  parcels: { ja: '荷物を表示', en: 'Show its parcels' },
   timeline: { ja: '配送状況', en: 'Shipment' },
   noDonations: {
     ja: '該当する寄付はありません。受付番号や状態をご確認ください。',
@@ -44,8 +45,8 @@ export const useTexts = defineTexts('donations', {
   },
   cancelled: { ja: '{{receiptNo}} をキャンセルしました。', en: '{{receiptNo}} is cancelled.' },
   cancelRequested: {
-    ja: '事業者へ出荷依頼済みです。出荷を止められたら、配送デスクの「要対応」で承認してください。',
-    en: 'The supplier has this order. Once they have stopped it, approve the request under "Needs attention" at the shipment desk.',
+    ja: '事業者へ出荷依頼済みです。出荷を止められたら、配送管理の「要対応」で承認してください。',
+    en: 'The supplier has this order. Once they have stopped it, approve the request under “Needs attention” in Shipments.',
   },
   donorReportLead: {
     ja: '受領証明書やワンストップ特例申請書の送付用に、決済済みの寄付を自治体ごとに出力します。',
@@ -72,6 +73,10 @@ export const useTexts = defineTexts('donations', {
   refundQuestion: {
     ja: '{{receiptNo}} の {{amount}} を返金しますか？',
     en: 'Refund {{amount}} for {{receiptNo}}?',
+  },
+  refundEffect: {
+    ja: '寄付の記録がない決済を、全額カードに返金します。元には戻せません。',
+    en: 'This charge has no donation, and goes back to the card in full. This cannot be undone.',
   },
   refundQueued: { ja: '返金を受け付けました。', en: 'The refund is on its way.' },
 });

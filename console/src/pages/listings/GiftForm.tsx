@@ -1,6 +1,6 @@
 import { categories, categoryNames, giftFields, type GiftFields } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
-import { useLocation, useNavigate } from 'react-router';
+import { queryClient } from '@/api';
 import { useLanguage } from '@/i18n';
 import {
   CheckboxField,
@@ -10,11 +10,12 @@ import {
   TextAreaField,
   TextField,
   toast,
+  useGoBack,
   useSchemaForm,
 } from '@/parts';
 import { DeliveryFields } from './DeliveryFields';
 import { MunicipalityField } from './MunicipalityField';
-import { PicturesField } from './PicturesField';
+import { PICTURE_UPLOAD, PicturesField } from './PicturesField';
 import { useGiftTexts } from './texts';
 
 interface Props {
@@ -25,13 +26,11 @@ interface Props {
 export function GiftForm({ start, onSave }: Props): ReactElement {
   const t = useGiftTexts();
   const language = useLanguage();
-  const navigate = useNavigate();
-  const isFirstPage = useLocation().key === 'default';
   const form = useSchemaForm(giftFields, start);
-  // Going back keeps the list's filters.
-  const leave = (): void | Promise<void> => (isFirstPage ? navigate('/gifts') : navigate(-1));
+  const leave = useGoBack('/gifts');
 
   async function save(fields: GiftFields): Promise<void> {
+    if (queryClient.isMutating({ mutationKey: PICTURE_UPLOAD })) throw new Error(t('stillUploading'));
     await onSave(fields);
     toast(t('saved', { title: fields.title }));
     await leave();

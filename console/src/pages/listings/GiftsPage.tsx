@@ -80,7 +80,7 @@ export function GiftsPage(): ReactElement {
         rowKey={({ id }) => id}
         empty={t('none')}
         columns={[
-          { head: t('title'), cell: (gift) => <GiftName gift={gift} /> },
+          { head: t('title'), prose: true, cell: (gift) => <GiftName gift={gift} /> },
           { head: t('municipality'), cell: ({ municipality }) => municipalityLabel(municipality, language) },
           { head: t('donationAmount'), cell: ({ donationAmount }) => format.yen(donationAmount), end: true },
           {

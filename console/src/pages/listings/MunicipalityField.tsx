@@ -1,5 +1,4 @@
 import { listMunicipalities, municipalityLabel, type Municipality } from '@hometown-tax/contract';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useId, useState, type ComponentProps, type KeyboardEvent, type ReactElement } from 'react';
 import { useReply } from '@/api';
 import { useLanguage } from '@/i18n';
@@ -7,15 +6,17 @@ import { Field } from '@/parts';
 import { useMunicipalityTexts } from './texts';
 
 const SUGGESTIONS = 8;
+const popup = 'absolute inset-x-0 z-10 mt-2 rounded-card border border-line bg-page shadow-lg';
 
-function useMatches(q: string | undefined): Municipality[] {
+/** Only ever the matches of `q` itself, so that a quick Enter cannot take those of fewer letters. */
+function useMatches(q: string | undefined): { matches: Municipality[]; trouble?: string } {
+  const t = useMunicipalityTexts();
   const query = { q, includeSuspended: true };
-  const { data } = useReply(
-    listMunicipalities,
-    { query },
-    { enabled: Boolean(q), placeholderData: keepPreviousData },
-  );
-  return (q && data?.items.slice(0, SUGGESTIONS)) || [];
+  const { data, error } = useReply(listMunicipalities, { query }, { enabled: Boolean(q) });
+  return {
+    matches: data?.items.slice(0, SUGGESTIONS) ?? [],
+    trouble: data?.items.length === 0 ? t('noSuchName') : error?.message,
+  };
 }
 
 interface Props extends Omit<ComponentProps<'input'>, 'value' | 'onChange'> {
@@ -31,8 +32,8 @@ export function MunicipalityBox({ value, onChange, ...input }: Props): ReactElem
   const listId = useId();
   const [typed, setTyped] = useState<string>();
   const [active, setActive] = useState(0);
-  const matches = useMatches(typed?.trim());
-  const chosen = useMatches(value).find(({ code }) => code === value);
+  const { matches, trouble } = useMatches(typed?.trim());
+  const chosen = useMatches(value).matches.find(({ code }) => code === value);
 
   function choose({ code }: Municipality): void {
     onChange(code);
@@ -41,6 +42,8 @@ export function MunicipalityBox({ value, onChange, ...input }: Props): ReactElem
 
   function steer(event: KeyboardEvent): void {
     const match = matches[active];
+    // Enter on a half-typed name must not send the form with the earlier choice.
+    if (typed && event.key === 'Enter' && !event.nativeEvent.isComposing) event.preventDefault();
     if (!match || event.nativeEvent.isComposing) return;
     if (event.key === 'ArrowDown') setActive((active + 1) % matches.length);
     else if (event.key === 'ArrowUp') setActive((active + matches.length - 1) % matches.length);
@@ -78,7 +81,7 @@ export function MunicipalityBox({ value, onChange, ...input }: Props): ReactElem
         role="listbox"
         aria-label={t('municipalities')}
         hidden={matches.length === 0}
-        className="absolute inset-x-0 z-10 mt-2 rounded-card border border-line bg-page p-1 shadow-lg"
+        className={`${popup} p-1`}
         onMouseDown={(event) => event.preventDefault()}
       >
         {matches.map((match, index) => (
@@ -94,6 +97,11 @@ export function MunicipalityBox({ value, onChange, ...input }: Props): ReactElem
           </li>
         ))}
       </ul>
+      {trouble && (
+        <p role="alert" className={`${popup} px-4 py-3 text-muted`}>
+          {trouble}
+        </p>
+      )}
     </div>
   );
 }

@@ -7,6 +7,8 @@ import { upload } from '@/api';
 import { Button, FilePicker, Notice, ProgressBar, Section } from '@/parts';
 import { useGiftTexts } from './texts';
 
+export const PICTURE_UPLOAD = ['picture'];
+
 type Values = { pictures: string[] };
 
 export function PicturesField(): ReactElement {
@@ -14,6 +16,7 @@ export function PicturesField(): ReactElement {
   const { getValues } = useFormContext<Values>();
   const { value: pictures, onChange } = useController<Values, 'pictures'>({ name: 'pictures' }).field;
   const adding = useMutation({
+    mutationKey: PICTURE_UPLOAD,
     mutationFn: (file: File) => upload(uploadPicture, {}, file),
     onSuccess: ({ id }) => onChange([...new Set([...getValues('pictures'), id])]),
   });

@@ -9,8 +9,8 @@ export const titles = {
 export const useMunicipalityTexts = defineTexts('municipalities', {
   ...titles,
   lead: {
-    ja: '寄付の受付状況と、ワンストップ特例申請の送付先を管理します。',
-    en: 'Whether each takes donations, and where its one-stop applications go.',
+    ja: '全国の自治体が登録済みです。寄付の受付状況と、ワンストップ特例申請の送付先を管理します。',
+    en: 'All are loaded already. Set whether each takes donations, and where its one-stop applications go.',
   },
   municipality: { ja: '自治体', en: 'Municipality' },
   code: { ja: 'コード', en: 'Code' },
@@ -39,6 +39,7 @@ export const useMunicipalityTexts = defineTexts('municipalities', {
     en: 'Its gifts leave the search and take no new donations. Paid donations are still delivered.',
   },
   saved: { ja: '{{name}}の設定を保存しました。', en: '{{name}} was saved.' },
+  noSuchName: { ja: '該当する自治体はありません。', en: 'No municipality has that name or code.' },
   typeToFind: { ja: '名前・よみ・コードで検索', en: 'Type a name or code' },
 });
 
@@ -110,6 +111,10 @@ export const useGiftTexts = defineTexts('gifts', {
   addPicture: { ja: '画像を追加', en: 'Add a picture' },
   pictureHint: { ja: 'JPEG・PNG・WebP、10MBまで', en: 'JPEG, PNG or WebP, up to 10 MB' },
   uploading: { ja: '画像を送信しています', en: 'Sending the picture' },
+  stillUploading: {
+    ja: '画像の送信が終わってから、もう一度保存してください。',
+    en: 'A picture is still being sent. Save again once it shows.',
+  },
   picture: { ja: '画像{{number}}', en: 'Picture {{number}}' },
   moveEarlier: { ja: '画像{{number}}を前へ', en: 'Move picture {{number}} earlier' },
   removePicture: { ja: '画像{{number}}を削除', en: 'Remove picture {{number}}' },

@@ -35,6 +35,7 @@ export function AnnouncementsPage(): ReactElement {
         columns={[
           {
             head: t('title'),
+            prose: true,
             cell: ({ title, body }) => (
               <details>
                 <summary className="cursor-pointer py-1 font-bold">{title}</summary>

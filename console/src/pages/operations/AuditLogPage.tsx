@@ -21,7 +21,7 @@ export function AuditLogPage(): ReactElement {
           { head: t('when'), cell: ({ at }) => format.dateTime(at), nowrap: true },
           { head: t('who'), cell: ({ operatorEmail }) => operatorEmail },
           { head: t('action'), cell: ({ action }) => nameOfCode(action, language) },
-          { head: t('subject'), cell: ({ subject }) => subject },
+          { head: t('subject'), prose: true, cell: ({ subject }) => subject },
           { head: t('rowCount'), cell: ({ rowCount }) => format.number(rowCount), end: true },
         ]}
       />

@@ -59,9 +59,10 @@ export function ReviewsPage(): ReactElement {
         empty={t('empty')}
         rowKey={({ id }) => id}
         columns={[
-          { head: t('review'), cell: (review) => <ReviewCell review={review} /> },
+          { head: t('review'), prose: true, cell: (review) => <ReviewCell review={review} /> },
           {
             head: t('gift'),
+            prose: true,
             cell: (review) => (
               <button
                 type="button"

@@ -33,7 +33,7 @@ function SettleButtons({ item }: { item: AttentionItem }): ReactElement {
   const [asked, setAsked] = useState<Settlement>();
   const effect = asked && effectOf(item, asked);
   return (
-    <span className="inline-flex gap-2">
+    <span className="inline-flex gap-2 max-md:flex-wrap">
       {settlementsFor[item.kind].map((settlement) => (
         <Button key={settlement} small onClick={() => setAsked(settlement)}>
           {t(settlement)}
@@ -43,6 +43,7 @@ function SettleButtons({ item }: { item: AttentionItem }): ReactElement {
         <ConfirmDialog
           question={t(`${asked}Question`, { reference: item.reference })}
           confirmLabel={t(asked)}
+          routine={effect !== 'refundWarning'}
           onClose={() => setAsked(undefined)}
           onConfirm={async () => {
             await settle({ params: { id: item.id }, body: { settlement: asked } });
@@ -82,7 +83,7 @@ function useItemColumns(): Column<AttentionItem>[] {
   const desk = useTexts();
   const format = useFormats();
   return [
-    { head: t('what'), cell: (item) => <Matter item={item} /> },
+    { head: t('what'), prose: true, cell: (item) => <Matter item={item} /> },
     { head: t('since'), cell: ({ createdAt }) => format.dateTime(createdAt), nowrap: true },
     { head: desk('actions'), cell: (item) => <SettleButtons item={item} />, end: true },
   ];

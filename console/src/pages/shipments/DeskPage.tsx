@@ -1,5 +1,6 @@
 import { countShipmentQueues, parcelQueues, QUEUE_COUNT_CAP } from '@hometown-tax/contract';
 import { useState, type ReactElement } from 'react';
+import { useLocation } from 'react-router';
 import { useReply } from '@/api';
 import { useFormats } from '@/i18n';
 import { Button, Page, SearchBox, Toggles, useFilter } from '@/parts';
@@ -16,7 +17,7 @@ export function DeskPage(): ReactElement {
   const [named, setQueue] = useFilter('queue');
   const queue = queues.find((known) => known === named) ?? 'to_prepare';
   // A tracking number leads to a person, so it stays out of the address bar and its history.
-  const [words, setWords] = useState<string>();
+  const [words, setWords] = useState((useLocation().state as string | null) ?? undefined);
   const counts = useReply(countShipmentQueues, {}, { refetchInterval: COUNTS_REFRESH_MS }).data;
 
   return (

@@ -57,7 +57,7 @@ function Waiting({ save }: { save: Save }): ReactElement {
   return (
     <Section title={t('waiting')} actions={exportAll}>
       <div className="flex flex-wrap items-start gap-4">
-        <label className="block space-y-1">
+        <label className="block w-72 space-y-1">
           <span className="font-bold">{t('dueBy')}</span>
           <input
             type="date"
@@ -76,7 +76,7 @@ function Waiting({ save }: { save: Save }): ReactElement {
         rowKey={({ supplier }) => supplier}
         empty={t('noneWaiting')}
         columns={[
-          { head: desk('supplier'), cell: ({ supplier }) => supplier },
+          { head: desk('supplier'), prose: true, cell: ({ supplier }) => supplier },
           { head: t('firstDue'), cell: ({ firstDueFrom }) => format.date(firstDueFrom), nowrap: true },
           {
             head: t('parcels'),
@@ -96,6 +96,7 @@ function Waiting({ save }: { save: Save }): ReactElement {
       />
       {asked && (
         <ConfirmDialog
+          routine
           question={t('exportQuestion', { supplier: asked.supplier ?? t('everySupplier') })}
           confirmLabel={t('exportOne')}
           onConfirm={() => exportParcels(asked.supplier)}
@@ -121,7 +122,7 @@ function History({ save }: { save: Save }): ReactElement {
         empty={t('noHistory')}
         columns={[
           { head: t('exportedAt'), cell: ({ createdAt }) => format.dateTime(createdAt), nowrap: true },
-          { head: desk('supplier'), cell: ({ supplier }) => supplier ?? t('everySupplier') },
+          { head: desk('supplier'), prose: true, cell: ({ supplier }) => supplier ?? t('everySupplier') },
           { head: t('parcels'), cell: ({ parcelCount }) => format.number(parcelCount), end: true },
           {
             head: desk('actions'),

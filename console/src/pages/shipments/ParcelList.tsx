@@ -25,6 +25,7 @@ function useParcelColumns(): Column<DeskParcel>[] {
     { head: t('reference'), cell: (parcel) => <ParcelLink {...parcel} /> },
     {
       head: t('gift'),
+      prose: true,
       cell: (parcel) => (
         <>
           <ParcelContents parcel={parcel} />
@@ -38,7 +39,7 @@ function useParcelColumns(): Column<DeskParcel>[] {
       cell: (parcel) => (
         <>
           <ParcelStatus parcel={parcel} />
-          <p className="mt-1 whitespace-nowrap text-xs tabular-nums text-muted empty:hidden">
+          <p className="mt-1 md:whitespace-nowrap text-xs tabular-nums text-muted empty:hidden">
             {[
               parcel.carrier && carrierNames[parcel.carrier][language],
               formatTrackingNo(parcel.carrierTrackingNo ?? ''),

@@ -40,6 +40,7 @@ function ParcelActions({ parcel }: { parcel: DeskParcelDetail }): ReactElement {
       {dialog === 'event' && <EventDialog parcel={parcel} onClose={close} />}
       {dialog === 'resend' && (
         <ConfirmDialog
+          routine
           question={attention('resendQuestion', { reference: parcel.reference })}
           confirmLabel={attention('resend')}
           onClose={close}

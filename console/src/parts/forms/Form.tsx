@@ -9,7 +9,7 @@ import type { SchemaForm } from './useSchemaForm';
 const buttonRows = {
   end: 'flex flex-wrap justify-end pt-2',
   wide: 'grid auto-cols-fr grid-flow-col pt-2',
-  pinned: 'sticky bottom-0 flex justify-end border-t border-line bg-page py-3',
+  pinned: 'flex justify-end border-t border-line py-3',
 };
 
 export interface FormProps<Input extends FieldValues, Output> {
@@ -53,12 +53,14 @@ export function Form<Input extends FieldValues, Output>(props: FormProps<Input, 
         }}
       >
         {children}
-        {failure && <Notice tone="bad">{failure}</Notice>}
-        <div className={`gap-3 ${buttonRows[buttons]}`}>
-          {onCancel && <Button onClick={onCancel}>{t('cancel')}</Button>}
-          <Button type="submit" tone="main" busy={form.formState.isSubmitting}>
-            {submitLabel}
-          </Button>
+        <div className={`space-y-4 ${buttons === 'pinned' ? 'sticky bottom-0 bg-page' : ''}`}>
+          {failure && <Notice tone="bad">{failure}</Notice>}
+          <div className={`gap-3 ${buttonRows[buttons]}`}>
+            {onCancel && <Button onClick={onCancel}>{t('cancel')}</Button>}
+            <Button type="submit" tone="main" busy={form.formState.isSubmitting}>
+              {submitLabel}
+            </Button>
+          </div>
         </div>
       </form>
     </FormProvider>
