@@ -1,7 +1,7 @@
 import { getDonation } from '@hometown-tax/contract';
 import { giverOf, TRACKING_NO } from '../shipments/helpers';
-import { expect, expectAccessible, firstOperator, test } from '../support';
-import { compareCharges, fillConsole, loseCharge } from './helpers';
+import { expect, expectAccessible, firstOperator } from '../support';
+import { compareCharges, loseCharge, test } from './helpers';
 import { keyboardOn } from './keyboard';
 
 test.use({ ownServer: { DEMO_CATALOGUE: 'off' } });
@@ -70,15 +70,10 @@ test("an operator's day, in Japanese and by keyboard alone", async ({ openConsol
 });
 
 test('an operator settles requests, spends points, ends a campaign and retries a job', async ({
-  server,
-  guest,
-  operator,
-  donor,
-  newDonor,
+  filled: { donor },
   openConsole,
 }) => {
   test.setTimeout(300_000);
-  await fillConsole({ server, guest, operator, donor, newDonor });
   const page = await openConsole({ language: 'ja', path: 'shipments?queue=attention' });
   const keys = keyboardOn(page);
   const row = (name: string) => page.getByRole('row', { name });

@@ -1,8 +1,8 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { root } from '../../scripts/bootstrap.js';
-import { desk, expect, expectAccessible, smallPhone, test } from '../support';
-import { dialogsOf, expectLoaded, fillConsole, pathsOf } from './helpers';
+import { desk, expect, expectAccessible, smallPhone } from '../support';
+import { dialogsOf, expectLoaded, pathsOf, test } from './helpers';
 
 function routes() {
   const folder = join(root, 'console/src/pages');
@@ -21,15 +21,10 @@ async function expectUsable(page) {
 test.use({ ownServer: { DEMO_CATALOGUE: 'off' } });
 
 test('every page and dialog passes axe and fits a narrow window, and dialogs work by keyboard', async ({
-  server,
-  guest,
-  operator,
-  donor,
-  newDonor,
+  filled,
   openConsole,
 }) => {
   test.setTimeout(480_000);
-  const filled = await fillConsole({ server, guest, operator, donor, newDonor });
   const [paths, dialogs] = [pathsOf(filled), dialogsOf(filled)];
   expect(routes()).toContain('gifts/:id');
   expect(Object.keys(paths)).toEqual(expect.arrayContaining(routes()));

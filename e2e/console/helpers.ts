@@ -22,7 +22,7 @@ import { STAND_IN_FOLDER } from '../../server/src/subjects/payments/processor';
 import { ChargeBook } from '../../server/src/subjects/payments/standIn/chargeBook';
 import { campaignFieldsAt } from '../../server/test/support/campaigns';
 import { giverOf, report, TRACKING_NO } from '../shipments/helpers';
-import { expect, type Server } from '../support';
+import { expect, test as base, type Server } from '../support';
 
 /** Books a charge with the stand-in processor alone, as if a restore had taken it from the database. */
 export function loseCharge({ dataDir }: Server) {
@@ -43,7 +43,7 @@ export async function expectLoaded(page: Page) {
 }
 
 /** Gives every list of the console a row, and returns what its detail pages and dialogs need. */
-export async function fillConsole({ server, guest, operator, donor, newDonor }) {
+async function fillConsole({ server, guest, operator, donor, newDonor }) {
   const campaign = await operator.call(publishCampaign, {
     body: campaignFieldsAt(new Date(Date.now() - MINUTE_MS)),
   });
@@ -80,6 +80,11 @@ export async function fillConsole({ server, guest, operator, donor, newDonor }) 
 
   return { donor, damaged, waiting, lostCharge: loseCharge(server) };
 }
+
+export const test = base.extend<{ filled: Awaited<ReturnType<typeof fillConsole>> }>({
+  filled: async ({ server, guest, operator, donor, newDonor }, provide) =>
+    provide(await fillConsole({ server, guest, operator, donor, newDonor })),
+});
 
 /** Each page's address, by its route. */
 export const pathsOf = ({ damaged, waiting }) => ({

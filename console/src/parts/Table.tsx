@@ -27,7 +27,7 @@ const cellClasses = ({ end, nowrap }: Pick<Column<never>, 'end' | 'nowrap'>): st
 
 /** In a narrow window each row becomes a list of labelled cells, so that its buttons stay in sight. */
 const stackedCell = `max-md:flex max-md:items-baseline max-md:gap-3 max-md:py-1
-  before:w-20 before:shrink-0 before:text-xs before:text-muted max-md:before:content-[attr(data-head)]`;
+  before:w-24 before:shrink-0 before:text-xs before:text-muted max-md:before:content-[attr(data-head)]`;
 
 export function Table<Row>({
   label,

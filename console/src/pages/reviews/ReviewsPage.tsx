@@ -66,7 +66,7 @@ export function ReviewsPage(): ReactElement {
             cell: (review) => (
               <button
                 type="button"
-                className="link max-w-64 text-left"
+                className="link max-w-64 text-left align-top"
                 onClick={() => setGiftId(review.giftId)}
               >
                 {review.giftTitle}
