@@ -2,7 +2,7 @@ import { Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
-const OPEN_TIMEOUT_MS = 3_000;
+const LONGEST_WAIT_MS = 10_000;
 
 // `secure_delete` overwrites what sign-out removes.
 const SCHEMA = `
@@ -25,26 +25,22 @@ async function open(): Promise<SQLiteDatabase> {
 }
 
 let opening: Promise<SQLiteDatabase> | undefined;
+let queue: Promise<unknown> = Promise.resolve();
 
 /**
- * Runs `work` on the device's database. Nothing there is authoritative, so when it cannot be used (a full
- * disk, or a second browser tab) the app carries on and the result is undefined.
+ * Runs `work` on the device's database, after all earlier work. Nothing there is authoritative, so when it
+ * cannot be used (a full disk, or a second browser tab) the app carries on and the result is undefined.
+ * A caller stops waiting for a slow database, but its work still runs: a wipe is never skipped.
  */
-export async function withDeviceDatabase<Result>(
+export function withDeviceDatabase<Result>(
   work: (database: SQLiteDatabase) => Promise<Result>,
 ): Promise<Result | undefined> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const tooSlow = new Promise<undefined>(
-    (resolve) => (timer = setTimeout(() => resolve(undefined), OPEN_TIMEOUT_MS)),
-  );
-  try {
-    const database = await Promise.race([(opening ??= open()), tooSlow]);
-    return database && (await work(database));
-  } catch {
-    return undefined;
-  } finally {
-    clearTimeout(timer);
-  }
+  const done = queue.then(async () => work(await (opening ??= open()))).catch(() => undefined);
+  queue = done;
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(undefined), LONGEST_WAIT_MS);
+    void done.then(resolve).finally(() => clearTimeout(timer));
+  });
 }
 
 /** The owner of replies that are the same for everyone. */
