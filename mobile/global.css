@@ -8,8 +8,9 @@
   visibility: hidden;
 }
 
-/* Short Japanese lines break between phrases, not within a word. */
-[role='heading'],
-.text-center {
+/* Short Japanese lines break between phrases, unless one phrase is wider than the line. */
+body [role='heading'],
+body .text-center {
   word-break: auto-phrase;
+  overflow-wrap: anywhere;
 }

@@ -1,4 +1,4 @@
-/** Every colour and radius of the phone app and the console. LOOK.md says where each is used. */
+/** Every colour, radius and shadow of the phone app and the console. LOOK.md says where each is used. */
 export const colors = {
   transparent: 'transparent',
   page: '#FFFFFF',
@@ -27,6 +27,12 @@ export const colors = {
   'cold-soft': '#E7F2FC',
 } as const;
 
-export const radii = { tile: 10, card: 15, sheet: 24, pill: 26, full: 9999 } as const;
+export const radii = { small: 6, tile: 10, card: 15, sheet: 24, pill: 26, full: 9999 } as const;
+
+export const shadows = {
+  raised: '0 4px 16px rgba(0, 0, 0, 0.1)',
+  floating: '0 6px 24px rgba(0, 0, 0, 0.22)',
+  bar: '0 -2px 10px rgba(0, 0, 0, 0.06)',
+} as const;
 
 export type ColorName = keyof typeof colors;

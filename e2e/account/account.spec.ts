@@ -124,7 +124,7 @@ test('a donor signs another device out, changes their password, and signs out ev
 
   const laptop = await signInOn('Laptop', 'a new long password');
   await press('Sign out everywhere');
-  await press('Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect(laptop.call(getAccount)).rejects.toThrow('401');
 });
@@ -137,5 +137,5 @@ test('signing out leaves nothing of the donor on the page or in storage', async 
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect(await page.content()).not.toContain(donor.email);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(donor.session.user.id);
-  await expect(donor.call(getAccount)).rejects.toThrow('401');
+  await expect(() => expect(donor.call(getAccount)).rejects.toThrow('401')).toPass();
 });

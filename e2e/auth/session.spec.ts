@@ -9,6 +9,7 @@ test('an expired token is refreshed once for all calls, and the donor notices no
   donor,
 }) => {
   const page = await openApp({ path: 'sign-in' });
+  await expect(field(page, 'Password')).toBeVisible();
   const { refreshToken, user } = donor.session;
   await page.evaluate((session) => localStorage.setItem('session', JSON.stringify(session)), {
     donorId: user.id,

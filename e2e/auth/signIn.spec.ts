@@ -55,6 +55,7 @@ test('a forgotten password is reset through the mailed link, once', async ({
 }) => {
   const page = await openApp({ path: 'sign-in' });
   await button(page, 'Forgot your password?').click();
+  await expect(button(page, 'Send reset link')).toBeVisible();
   await field(page, 'Email').fill(donor.email);
   await expectAccessible(page);
   await button(page, 'Send reset link').click();

@@ -46,12 +46,22 @@ test('offline, the last balance shows with its time, and ticks survive a restart
   await saveLimit(donor, 60_000);
   await giveElsewhere(donor, 0, 12_000);
   const page = await openApp({ donor });
-  await button(page, 'Deduction steps 3').click();
   const tasks = page.getByRole('checkbox');
-  await expect(tasks).toHaveCount(3);
   await page.evaluate(() => navigator.serviceWorker.ready);
 
-  await page.context().setOffline(true);
+  // Replies are saved in the background, and only showing one offline tells that it is done.
+  await expect(async () => {
+    await page.context().setOffline(false);
+    await page.goto('/app/');
+    await button(page, 'Deduction steps 3').click();
+    await expect(page).toHaveURL(/year=/);
+    await expect(tasks).toHaveCount(3);
+    await expectAccessible(page);
+    await page.context().setOffline(true);
+    await page.reload();
+    await expect(tasks).toHaveCount(3);
+  }).toPass();
+
   for (const nth of [0, 1, 2]) await tasks.nth(nth).check();
   await tasks.nth(1).uncheck();
   await expect(page.getByText(/^3 ticks are kept on this device/)).toBeVisible();

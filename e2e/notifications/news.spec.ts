@@ -6,8 +6,8 @@ import { button, field } from '../auth/helpers';
 import { listGift } from '../catalogue/helpers';
 import { readyToDonate } from '../reviews/helpers';
 import { expect, expectAccessible, test } from '../support';
+import { holdOverlays, listening } from './helpers';
 
-const listening = (page: Page) => page.waitForRequest('**/push/queue');
 const unreadDots = (page: Page) => page.getByRole('img', { name: 'Unread' });
 
 test('delivery news comes to the open list, newest first, and a tap reads it and opens the donation', async ({
@@ -18,13 +18,14 @@ test('delivery news comes to the open list, newest first, and a tap reads it and
   const donation = await donateAndPay(await readyToDonate(donor), await listGift(operator));
   const page = await openApp({ donor, path: 'notifications' });
   await listening(page);
+  await holdOverlays(page);
   await expect(page.getByText('No notifications yet')).toBeVisible();
 
   await addEvent({ operator }, donation, 'shipped');
   await addEvent({ operator }, donation, 'delivered');
   await expect(page.getByTestId('push-banner')).toContainText('Your gift was delivered');
-  await expectAccessible(page);
   await button(page, 'Close').click();
+  await expectAccessible(page);
   const rows = page.getByRole('button', { name: donation.giftTitle });
   await expect(rows).toHaveText([/Your gift was delivered/, /Your gift has shipped/]);
   await expect(unreadDots(page)).toHaveCount(2);
@@ -35,6 +36,24 @@ test('delivery news comes to the open list, newest first, and a tap reads it and
   await expect(unreadDots(page)).toHaveCount(1);
   await button(page, 'Mark all as read').click();
   await expect(unreadDots(page)).toHaveCount(0);
+});
+
+test('a toast shows below a push banner, and covers none of it', async ({ openApp, donor, operator }) => {
+  const donation = await donateAndPay(await readyToDonate(donor), await listGift(operator));
+  const page = await openApp({ donor, path: 'profile' });
+  await field(page, 'Display name').fill('Hana');
+  await listening(page);
+  await holdOverlays(page);
+  await addEvent({ operator }, donation, 'shipped');
+  const banner = page.getByTestId('push-banner');
+  await expect(banner).toBeVisible();
+  await button(page, 'Save').click();
+  const toast = page.getByRole('status').filter({ hasText: 'Saved' });
+  await expect(async () => {
+    const [above, below] = [await banner.boundingBox(), await toast.boundingBox()];
+    expect(below.y).toBeGreaterThan(above.y + above.height);
+  }).toPass({ timeout: 20_000 });
+  await expectAccessible(page);
 });
 
 test('a denied permission shows the settings banner, and the settings are saved', async ({

@@ -1,9 +1,10 @@
-import { getGift, listGifts } from '@hometown-tax/contract';
+import { getFavourite, getGift, listGifts } from '@hometown-tax/contract';
 import { donateAndPay } from '../../server/test/support/donations';
 import { donateAndReview } from '../../server/test/support/reviews';
 import { addEvent, deliver } from '../../server/test/support/shipments';
 import { button, field } from '../auth/helpers';
 import { cards, listGift } from '../catalogue/helpers';
+import { listening } from '../notifications/helpers';
 import { expect, expectAccessible, test } from '../support';
 import { readyToDonate } from './helpers';
 
@@ -48,7 +49,7 @@ test('check 7: a donation that is not yet delivered has no Review button', async
   const donation = await donateAndPay(await readyToDonate(donor), await listGift(operator));
   await addEvent({ operator }, donation, 'shipped');
   const page = await openApp({ donor, path: `donations/${donation.id}` });
-  await page.waitForRequest('**/push/queue');
+  await listening(page);
   await expect(page.getByText(donation.receiptNo).first()).toBeVisible();
   await expect(page.getByRole('button', { name: /review/i })).toHaveCount(0);
 
@@ -78,12 +79,12 @@ test('an author edits their review from the gift, and deletes it', async ({ open
 test("a guest pages through all of a gift's reviews", async ({ openApp, guest }) => {
   const [gift] = (await guest.call(listGifts, { query: { sort: 'reviews' } })).items;
   const page = await openApp({ path: `gifts/${gift.id}` });
+  const nextPage = page.waitForResponse(/reviews\?page=/, { timeout: 0 });
   await button(page, `See all ${gift.reviewCount} reviews`).click();
   await expect(page).toHaveURL(/reviews$/);
   await expectAccessible(page);
 
-  const nextPage = page.waitForResponse(/reviews\?page=/);
-  await page.mouse.move(200, 500);
+  await page.getByText('Fictional demo review').filter({ visible: true }).first().hover();
   await page.mouse.wheel(0, 4000);
   expect((await (await nextPage).json()).items).toHaveLength(20);
 });
@@ -110,6 +111,7 @@ test('a favourite from Gift detail is listed in Account until it is removed', as
   const gift = await listGift(operator);
   const page = await openApp({ donor, path: `gifts/${gift.id}` });
   await button(page, 'Add to favourites').click();
+  await expect.poll(() => donor.call(getFavourite, { params: gift })).toEqual({ favourite: true });
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'Favourites' }).click();

@@ -1,5 +1,6 @@
 import { getDonation, listAttentionItems } from '@hometown-tax/contract';
 import { listGift } from '../catalogue/helpers';
+import { holdOverlays, listening } from '../notifications/helpers';
 import { expect, expectAccessible, test } from '../support';
 import { giverOf, report, TRACKING_NO } from './helpers';
 
@@ -12,7 +13,8 @@ test('the operator adds a shipped event: the device gets a push, and the timelin
   const donation = await (await giverOf(donor, operator))();
   const app = await openApp({ donor, path: `donations/${donation.id}` });
   await expect(app.getByRole('listitem', { name: 'Shipped, to come' })).toBeVisible();
-  await Promise.all([app.waitForRequest('**/push/queue'), app.reload()]);
+  await listening(app);
+  await holdOverlays(app);
 
   const desk = await openConsole({ path: 'shipments' });
   await desk.getByLabel('Receipt or tracking number').fill(donation.receiptNo);

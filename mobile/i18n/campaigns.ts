@@ -11,7 +11,7 @@ export const campaigns = translations({
     entered: 'エントリー済み',
     enteredDetail: '期間中にお支払いが完了した寄付にポイントが付きます。',
     openForEntry: 'エントリー受付中',
-    enterToEarn: 'お支払い前のエントリーで{{points}}ポイント',
+    enterToEarn: 'お支払い前にエントリーすると{{points}}ポイント獲得できます',
     willEarn: 'この寄付で{{points}}ポイント獲得予定',
     capReached: '獲得ポイントが上限に達しました',
     upcoming: 'このキャンペーンはまだ始まっていません。',

@@ -90,7 +90,7 @@ export const catalogue = translations({
     fewLeft: 'Only {{count}} left',
     sort: {
       label: 'Sort',
-      ranking: 'Ranking',
+      ranking: 'Most popular',
       rating: 'Top rated',
       reviews: 'Most reviews',
       amount: 'Amount: low',

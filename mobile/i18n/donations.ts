@@ -163,7 +163,7 @@ export const donations = translations({
     pay: {
       title: 'Payment',
       action: 'Pay {{amount}}',
-      timeLeft: '{{minutes}}:{{seconds}} left to pay',
+      timeLeft: '{{minutes}} min {{seconds}} s left to pay',
       timeLimit: 'After {{time}} Japan time, this donation is cancelled.',
       working: 'One moment…',
       checking: 'Checking your payment',

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { shadows } from '@theme/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -60,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View
       role="tablist"
       className="flex-row rounded-t-sheet border border-b-0 border-line bg-page px-1"
-      style={{ paddingBottom: insets.bottom, boxShadow: '0 -2px 10px rgba(0, 0, 0, 0.06)' }}
+      style={{ paddingBottom: insets.bottom, boxShadow: shadows.bar }}
     >
       {tabs.map((tab, index) => (
         <TabButton key={tab.name} tab={tab} selected={state.index === index} onPress={() => press(index)} />

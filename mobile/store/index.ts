@@ -8,11 +8,12 @@ import {
 } from '@reduxjs/toolkit';
 import { api } from './api/api';
 import { listeners } from './listeners';
+import { bannerSlice } from './notifications/bannerSlice';
 import { connectionSlice } from './offline/connectionSlice';
 import { wantedValuesSlice } from './offline/wantedValuesSlice';
 import { sessionSlice } from './session/sessionSlice';
 
-const reducer = combineSlices(api, sessionSlice, connectionSlice, wantedValuesSlice);
+const reducer = combineSlices(api, sessionSlice, connectionSlice, wantedValuesSlice, bannerSlice);
 
 export type AppState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<AppState, unknown, UnknownAction>;

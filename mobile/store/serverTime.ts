@@ -20,5 +20,3 @@ export function useServerNow(tickMs = 60_000): Date {
   if (!data || !fulfilledTimeStamp) return new Date(deviceNow);
   return new Date(Date.parse(data.now) + Math.max(0, deviceNow - fulfilledTimeStamp));
 }
-
-export const useIsDemo = (): boolean => serviceQuery.useQuery().data?.mode === 'demo';

@@ -15,6 +15,7 @@ import {
 import { CardsSkeleton } from '@/components/skeletons';
 import { useAppNavigation, type ScreenProps } from '@/routes/navigation';
 import { showFailure, showToast } from '@/services/toast';
+import { useLargeText } from '@/services/useLargeText';
 import { addressesQuery, addressRemoval } from '@/store/account';
 import { useOffline } from '@/store/offline';
 import { AddressText } from './AddressText';
@@ -24,6 +25,7 @@ function AddressCard({ address }: { address: Address }): ReactElement {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const offline = useOffline();
+  const stacked = useLargeText();
   const [remove, removal] = addressRemoval.useMutation();
   const name = address.recipientName;
 
@@ -41,9 +43,9 @@ function AddressCard({ address }: { address: Address }): ReactElement {
   }
 
   return (
-    <Card className="flex-row items-start justify-between gap-2">
+    <Card className={stacked ? '' : 'flex-row items-start justify-between gap-2'}>
       <AddressText address={address} />
-      <View className="-mr-2 -mt-2 flex-row">
+      <View className={`-mr-2 flex-row justify-end ${stacked ? '-mb-2' : '-mt-2'}`}>
         <IconButton
           bare
           icon="create-outline"

@@ -37,8 +37,8 @@ function ProfileForm({ user, onMustTellOfMove }: { user: User; onMustTellOfMove:
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const [firstAddress] =
-    addressesQuery.useQuery(undefined, { skip: user.donor !== null }).currentData?.items ?? [];
+  const addresses = addressesQuery.useQuery(undefined, { skip: user.donor !== null });
+  const firstAddress = addresses.currentData?.items[0];
   const form = useSchemaForm(schema, {
     displayName: user.displayName,
     donor: user.donor && {
@@ -85,6 +85,7 @@ function ProfileForm({ user, onMustTellOfMove }: { user: User; onMustTellOfMove:
             variant="outline"
             icon="add"
             label={t('profile.addDonor')}
+            busy={addresses.isLoading}
             onPress={() => form.setValue('donor', firstAddress ? identityFrom(firstAddress) : blankIdentity)}
           />
         )}

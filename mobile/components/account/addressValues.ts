@@ -1,7 +1,7 @@
 import type { AddressFields, DonorIdentity, PostalAddress, Prefecture } from '@hometown-tax/contract';
 
 /** No prefecture is chosen yet, which the schema refuses. */
-export const blankPostalAddress: PostalAddress = {
+const blankPostalAddress: PostalAddress = {
   postalCode: '',
   prefecture: '' as Prefecture,
   city: '',

@@ -26,16 +26,18 @@ function Coins(): ReactElement {
 /** The yellow face of a campaign, on Home and atop its own screen. */
 export function CampaignFace({
   campaign,
+  className = '',
   children,
 }: {
   campaign: Campaign;
+  className?: string;
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation('campaigns');
   const format = useFormat();
   const largeText = useLargeText();
   return (
-    <View className="gap-1 rounded-card bg-highlight p-4">
+    <View className={`gap-1 rounded-card bg-highlight p-4 ${className}`}>
       <Text variant="small" bold>
         {campaign.title}
       </Text>

@@ -19,9 +19,9 @@ function RankMark({ rank }: { rank: number }): ReactElement {
       accessible
       role="img"
       aria-label={t('ranking.place', { rank })}
-      className={`absolute left-0.5 top-0.5 min-h-[2rem] min-w-[2rem] items-center justify-center rounded-full border-2 border-page px-1 ${onPodium ? 'bg-highlight' : 'bg-band'}`}
+      className={`absolute left-0.5 top-0.5 min-h-8 min-w-8 items-center justify-center rounded-full border-2 border-page px-1 ${onPodium ? 'bg-highlight' : 'bg-band'}`}
     >
-      <Text variant={onPodium ? 'body' : 'small'} bold tone={onPodium ? 'body' : 'page'}>
+      <Text variant="small" bold tone={onPodium ? 'body' : 'page'}>
         {rank}
       </Text>
     </View>

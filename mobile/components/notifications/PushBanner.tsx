@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { shadows } from '@theme/tokens';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/common';
 import type { ArrivedPush } from '@/services/push/PushService';
+import { useAppDispatch } from '@/store/hooks';
+import { bannerMeasured } from '@/store/notifications/bannerSlice';
 import { NewsIcon } from './NewsIcon';
 
 interface PushBannerProps {
@@ -20,11 +23,13 @@ const overTheHeader = {
   maxWidth: 616,
   marginHorizontal: 'auto',
 } as const;
-const shadow = { boxShadow: '0 6px 24px rgba(0, 0, 0, 0.22)' };
+const shadow = { boxShadow: shadows.floating };
 
 export function PushBanner({ push, onOpen, onClose }: PushBannerProps): ReactElement {
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + 8;
+  const dispatch = useAppDispatch();
+  useEffect(() => () => void dispatch(bannerMeasured(0)), [dispatch]);
   return (
     <Animated.View entering={FadeInUp.duration(200)} style={[overTheHeader, { top }]}>
       <View
@@ -32,6 +37,7 @@ export function PushBanner({ push, onOpen, onClose }: PushBannerProps): ReactEle
         testID="push-banner"
         className="flex-row items-center rounded-sheet border border-line bg-page pr-1"
         style={shadow}
+        onLayout={({ nativeEvent }) => dispatch(bannerMeasured(nativeEvent.layout.height))}
       >
         <Pressable
           role="button"

@@ -1,7 +1,8 @@
 import type { DeletionPreview, GiftAtRisk, GiftChoice } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chips, FieldError, Section, Text } from '@/components/common';
+import { View } from 'react-native';
+import { Card, FieldError, RadioCard, Section, Text } from '@/components/common';
 import { useFormat } from '@/i18n';
 import { choiceFor, choicesOpenTo, type Choices } from './giftChoices';
 
@@ -29,12 +30,13 @@ function Gift({ gift, choice, missing, onChoose }: GiftProps): ReactElement {
           {t(`gifts.${gift.cancel}`)}
         </Text>
       )}
-      <Chips<GiftChoice | undefined>
-        label={gift.giftTitle}
-        options={choicesOpenTo(gift).map((value) => ({ value, label: t(`gifts.${value}`) }))}
-        value={choice}
-        onChange={(picked) => picked && onChoose(picked)}
-      />
+      <View role="radiogroup" aria-label={gift.giftTitle} className="gap-2 pt-2">
+        {choicesOpenTo(gift).map((option) => (
+          <RadioCard key={option} selected={option === choice} onPress={() => onChoose(option)}>
+            <Text>{t(`gifts.${option}`)}</Text>
+          </RadioCard>
+        ))}
+      </View>
       <FieldError message={missing && !choice ? t('gifts.choose') : undefined} />
     </Card>
   );

@@ -31,7 +31,7 @@ export function ReviewRow({ review }: { review: GiftReview }): ReactElement {
             variant="link"
             icon="create-outline"
             label={t('edit')}
-            className="-my-3 ml-auto"
+            className="ml-auto"
             onPress={() => navigation.navigate('ReviewEditor', { donationId })}
           />
         )}

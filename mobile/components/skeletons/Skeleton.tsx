@@ -1,4 +1,4 @@
-import { colors } from '@theme/tokens';
+import { colors, radii } from '@theme/tokens';
 import { useState, type ReactElement } from 'react';
 import ContentLoader, { Rect } from 'react-content-loader/native';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ export function Skeleton({ bones }: { bones: (width: number) => Bone[] }): React
         backgroundColor={colors.field}
         foregroundColor={colors.line}
       >
-        {shapes.map(([x, y, wide, tall, radius = 6], index) => (
+        {shapes.map(([x, y, wide, tall, radius = radii.small], index) => (
           <Rect key={index} x={x} y={y} width={wide} height={tall} rx={radius} ry={radius} />
         ))}
       </ContentLoader>

@@ -51,8 +51,8 @@ export function DetailSkeleton(): ReactElement {
   return (
     <Skeleton
       bones={(width) => [
-        [0, 0, width, width * 0.75, radii.card],
-        ...repeat(2, (block) => lines(0, width * 0.75 + 20 + block * 92, width)),
+        [0, 0, width, width, radii.tile],
+        ...repeat(2, (block) => lines(0, width + 20 + block * 92, width)),
       ]}
     />
   );

@@ -4,7 +4,7 @@ import { accountQuery } from './account';
 
 export { accountQuery, accountUpdate } from './account';
 export { chooseLanguage } from './language';
-export { beforeSignOut, forgetSession, onSignIn, onSignOut, signOut } from './lifecycle';
+export { forgetSession, onSignOut, signOut } from './lifecycle';
 
 export const useSignedIn = (): boolean => useAppSelector((state) => state.session.donorId !== null);
 

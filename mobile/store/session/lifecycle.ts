@@ -13,17 +13,11 @@ import { sessionRefused, signedIn, signedOut } from './sessionSlice';
 type SessionTask = (dispatch: AppDispatch) => unknown;
 
 const FAREWELL_TIMEOUT_MS = 3_000;
-const farewells: SessionTask[] = [];
 const logOutMutation = defineMutation(logOut);
 
 /** Runs after each sign-in, and at start-up when a session is restored. */
 export function onSignIn(task: SessionTask): void {
   listen({ actionCreator: signedIn, effect: async (_action, { dispatch }) => void (await task(dispatch)) });
-}
-
-/** Runs while the session still works, when the donor chooses to sign out. */
-export function beforeSignOut(task: SessionTask): void {
-  farewells.push(task);
 }
 
 /** Runs once the session is gone, whatever ended it. */
@@ -57,9 +51,7 @@ export const forgetSession = (): AppThunk<Promise<void>> => async (dispatch) => 
 
 /** Tells the server if it answers soon, and wipes the device either way. */
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch) => {
-  const told = Promise.allSettled(farewells.map(async (task) => task(dispatch)))
-    .then(() => dispatch(logOutMutation.send()))
-    .catch(() => undefined);
+  const told = dispatch(logOutMutation.send()).catch(() => undefined);
   let timer: ReturnType<typeof setTimeout> | undefined;
   await Promise.race([told, new Promise((resolve) => (timer = setTimeout(resolve, FAREWELL_TIMEOUT_MS)))]);
   clearTimeout(timer);

@@ -1,3 +1,4 @@
+import { shadows } from '@theme/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -11,7 +12,7 @@ interface CardProps {
   className?: string;
 }
 
-const shadow = { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.1)' };
+const shadow = { boxShadow: shadows.raised };
 
 export function Card({ children, raised, onPress, label, className = '' }: CardProps): ReactElement {
   const look = `rounded-card border border-line bg-page p-4 ${className}`;

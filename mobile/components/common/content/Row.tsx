@@ -16,9 +16,9 @@ interface RowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
+  /** For a row that opens in place, and leads to no other screen. */
+  expanded?: boolean;
 }
-
-const look = 'min-h-14 flex-row items-center gap-3 border-b border-line py-3';
 
 /** A plain row with a thin divider, as in Account. */
 export function Row({
@@ -30,13 +30,19 @@ export function Row({
   trailing,
   onPress,
   disabled,
+  expanded,
 }: RowProps): ReactElement {
   const stacked = useLargeText();
+  const opensInPlace = expanded !== undefined;
+  const chevron = opensInPlace ? (expanded ? 'chevron-up' : 'chevron-down') : 'chevron-forward';
+  const look = `min-h-14 flex-row items-center gap-3 py-3 ${expanded ? '' : 'border-b border-line'}`;
   const content = (
     <>
       {icon && <Icon name={icon} size={22} tone={tone} />}
       <View className="flex-1">
-        <Text tone={tone}>{title}</Text>
+        <Text tone={tone} bold={opensInPlace}>
+          {title}
+        </Text>
         {detail ? (
           <Text variant="small" tone="muted">
             {detail}
@@ -51,13 +57,14 @@ export function Row({
         </Text>
       ) : null}
       {!stacked && trailing}
-      {trailing === undefined && onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
+      {trailing === undefined && onPress && <Icon name={chevron} size={18} tone="muted" />}
     </>
   );
   if (!onPress) return <View className={look}>{content}</View>;
   return (
     <Pressable
       role="button"
+      aria-expanded={expanded}
       onPress={onPress}
       disabled={disabled}
       className={`${look} active:opacity-60 ${disabled ? 'opacity-40' : ''}`}

@@ -1,4 +1,4 @@
-import { colors } from '@theme/tokens';
+import { colors, radii } from '@theme/tokens';
 import ExpoCheckbox from 'expo-checkbox';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ export interface ToggleProps {
   disabled?: boolean;
 }
 
-const box = { width: 24, height: 24, borderRadius: 6 };
+const box = { width: 24, height: 24, borderRadius: radii.small };
 
 export function ToggleLabel({ label, detail }: Pick<ToggleProps, 'label' | 'detail'>): ReactElement {
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLargeText } from '@/services/useLargeText';
 import { Text } from '../content/Text';
 import { IconButton } from './Button';
 import { ToggleLabel } from './CheckboxFace';
@@ -16,9 +17,12 @@ export interface StepperProps {
 
 export function Stepper({ label, detail, value, min, max, onChange }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const stacked = useLargeText();
   return (
-    <View className="flex-row items-center gap-1">
-      <ToggleLabel label={label} detail={detail} />
+    <View className={`flex-row items-center justify-end gap-1 ${stacked ? 'flex-wrap' : ''}`}>
+      <View className={`flex-row ${stacked ? 'w-full' : 'flex-1'}`}>
+        <ToggleLabel label={label} detail={detail} />
+      </View>
       <IconButton
         icon="remove"
         label={t('decrease', { label })}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toApiError } from '@/services/apiError';
 import { Banner } from '../feedback/Banner';
 
-/** A fetch failed while older data is on show. Being offline has its own banner. */
+/** A fetch failed while the screen has something else to show. Being offline has its own banner. */
 export function StaleNotice({
   error,
   onRetry,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../content/Text';
 import { IconButton } from '../controls/Button';
@@ -35,7 +35,8 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS presents no modal while another fades out, and 3-D Secure follows the card's sheet at once.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -5,7 +5,6 @@ import { useFormat } from '@/i18n';
 import { useOffline } from '@/store/offline';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
-import { Banner } from './Banner';
 
 /** The strip under every screen's header. */
 export function OfflineBanner(): ReactElement | null {
@@ -24,7 +23,12 @@ export function OfflineBanner(): ReactElement | null {
 /** Says why the write beside it is disabled. Online it shows nothing. */
 export function OfflineNotice(): ReactElement | null {
   const { t } = useTranslation();
-  return useOffline() ? <Banner icon="cloud-offline-outline" message={t('offline.write')} /> : null;
+  if (!useOffline()) return null;
+  return (
+    <Text variant="caption" tone="muted" className="text-center">
+      {t('offline.write')}
+    </Text>
+  );
 }
 
 /** When a reply that came from the device was saved. */

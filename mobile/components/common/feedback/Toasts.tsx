@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useLargeText } from '@/services/useLargeText';
+import { useAppSelector } from '@/store/hooks';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 
 function Message({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
+  const margin = useLargeText() ? 'mx-3' : 'mx-16';
   if (!isVisible) return null;
   return (
-    <View role="status" className="mx-16 flex-row items-center gap-2 rounded-pill bg-band px-4 py-3">
+    <View role="status" className={`flex-row items-center gap-2 rounded-pill bg-band px-4 py-3 ${margin}`}>
       <Icon
         name={type === 'bad' ? 'alert-circle' : 'checkmark-circle'}
         tone={type === 'bad' ? 'bad' : 'good'}
@@ -24,5 +27,7 @@ const message = (params: ToastConfigParams<unknown>): ReactElement => <Message {
 const config: ToastConfig = { good: message, bad: message };
 
 export function Toasts(): ReactElement {
-  return <Toast config={config} type="good" topOffset={useSafeAreaInsets().top + 8} />;
+  const banner = useAppSelector((state) => state.banner.height);
+  const top = useSafeAreaInsets().top + 8 + (banner && banner + 8);
+  return <Toast config={config} type="good" topOffset={top} />;
 }

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useOffline } from '@/store/offline';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
@@ -61,9 +61,15 @@ export function FormScreen<Typed extends FieldValues, Valid>({
 
   const { root, ...fieldErrors } = errors;
   const problem = root?.message ?? (Object.keys(fieldErrors).length > 0 && t('errors.fields'));
+  // Pinned, a long refusal in large text would leave no room for the fields that it is about.
+  const refusal = problem && (
+    <ScrollView className={pinSubmit ? 'max-h-36 rounded-card' : ''} scrollEnabled={Boolean(pinSubmit)}>
+      <Banner tone="bad" message={problem} />
+    </ScrollView>
+  );
   const action = (
     <View className="gap-3">
-      {offline ? <OfflineNotice /> : problem && <Banner tone="bad" message={problem} />}
+      {offline ? <OfflineNotice /> : refusal}
       <Button
         writes
         label={submitLabel}

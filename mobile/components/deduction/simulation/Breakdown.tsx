@@ -2,9 +2,9 @@ import type { LimitBreakdown, Simulation } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/common';
+import { Disclosure, Text } from '@/components/common';
 import { useFormat } from '@/i18n';
-import { Disclosure } from '../Disclosure';
+import { useLargeText } from '@/services/useLargeText';
 
 type Line = Exclude<keyof LimitBreakdown, 'heldBy'>;
 
@@ -17,6 +17,8 @@ const steps = [
 ] as const satisfies { result: Line; lines: Line[] }[];
 
 function Pair({ label, values, bold }: { label?: string; values: string[]; bold?: boolean }): ReactElement {
+  // Two large amounts do not fit on a line, so each takes its own, and keeps to its side.
+  const stacked = useLargeText();
   return (
     <View accessible>
       {label ? (
@@ -24,14 +26,14 @@ function Pair({ label, values, bold }: { label?: string; values: string[]; bold?
           {label}
         </Text>
       ) : null}
-      <View className="flex-row gap-3">
+      <View className={stacked ? '' : 'flex-row gap-3'}>
         {values.map((value, column) => (
           <Text
             key={column}
             variant={label ? 'small' : 'caption'}
             tone={label ? 'body' : 'accent'}
             bold={bold}
-            className="flex-1 text-right"
+            className={stacked ? (column > 0 ? 'text-right' : '') : 'flex-1 text-right'}
           >
             {value}
           </Text>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Fact, QueryView, Section, Text } from '@/components/common';
-import { Skeleton } from '@/components/skeletons';
+import { CardsSkeleton } from '@/components/skeletons';
 import { useFormat } from '@/i18n';
 import type { Estimate } from '@/store/deduction/simulation';
 import { useSignedIn } from '@/store/session';
@@ -86,7 +86,7 @@ export function Estimates({ estimate, year }: { estimate: Estimate; year: number
   return (
     <Section title={t('simulation.result', { year })}>
       {estimate.inputs ? (
-        <QueryView query={estimate} skeleton={<Skeleton bones={(width) => [[0, 0, width, 94, 15]]} />}>
+        <QueryView query={estimate} skeleton={<CardsSkeleton heights={[94]} />}>
           {(figures) => <Figures figures={figures} />}
         </QueryView>
       ) : (

@@ -2,7 +2,7 @@ import { MAX_DEPENDANTS_PER_AGE } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Select, Stepper, Text } from '@/components/common';
+import { Disclosure, Select, Stepper, Text } from '@/components/common';
 import {
   type AmountName,
   type CountName,
@@ -13,7 +13,6 @@ import {
   type TypedInputs,
 } from '@/store/deduction/typedInputs';
 import { AmountInput } from '../AmountInput';
-import { Disclosure } from '../Disclosure';
 
 interface InputFieldsProps {
   year: number;

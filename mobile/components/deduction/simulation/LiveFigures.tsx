@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/common';
 import { useFormat } from '@/i18n';
+import { useLargeText } from '@/services/useLargeText';
 
 /** Stays above the keyboard, so that the answer is in sight whichever field is being typed in. */
 export function LiveFigures({ figures, onSave }: { figures: Simulation; onSave: () => void }): ReactElement {
@@ -13,9 +14,13 @@ export function LiveFigures({ figures, onSave }: { figures: Simulation; onSave: 
     { label: t('simulation.standard'), limit: figures.limit },
     { label: t('simulation.byLaw', { year: figures.lawYear }), limit: figures.statutoryLimit },
   ];
+  // With large text, both figures would leave no room for the fields.
+  const shown = useLargeText()
+    ? both.filter(({ limit }) => limit === figures.recommendedLimit).slice(-1)
+    : both;
   return (
     <View aria-live="polite" className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      {both.map(({ label, limit }) => (
+      {shown.map(({ label, limit }) => (
         <View key={label} accessible className="grow">
           <Text variant="caption" tone="muted">
             {label}

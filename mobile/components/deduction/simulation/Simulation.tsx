@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Screen, Text } from '@/components/common';
+import { Banner, Screen, StaleNotice, Text } from '@/components/common';
 import { FormSkeleton } from '@/components/skeletons';
 import type { ScreenProps } from '@/routes/navigation';
 import { useCurrentYear } from '@/store/deduction/dashboard';
+import { planQuery } from '@/store/deduction/plans';
 import { useEstimate, useSimulationForm } from '@/store/deduction/simulation';
 import { useSignedIn } from '@/store/session';
 import { Estimates } from './Estimates';
@@ -20,6 +21,7 @@ function SimulationOf({
   const signedIn = useSignedIn();
   const focused = useIsFocused();
   const form = useSimulationForm(year);
+  const plan = planQuery.useQuery({ params: { year } }, { skip: !signedIn });
   const estimate = useEstimate(form.typed, year);
   // A guest who asks to save is brought back to the same question once signed in.
   const [saving, setSaving] = useState(false);
@@ -34,6 +36,7 @@ function SimulationOf({
       title={t('simulation.title')}
       footer={estimate.currentData && <LiveFigures figures={estimate.currentData} onSave={save} />}
     >
+      <StaleNotice error={plan.isFetching ? undefined : plan.error} onRetry={plan.refetch} />
       {form.origin === 'lastYear' && (
         <Banner tone="accent" message={t('simulation.fromLastYear', { year, last: year - 1 })} />
       )}
