@@ -5,9 +5,9 @@ import * as ExpoLinking from 'expo-linking';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
-import { Select, Text } from '@/components/common';
+import { Select, Sheet, Text } from '@/components/common';
 import { linkToken } from '@/routes/linkToken';
 import { copyText } from '@/services/clipboard';
 import { withDeviceDatabase } from '@/services/deviceDatabase';
@@ -91,4 +91,17 @@ test("a picker gives back the option's own value, from a sheet on iOS and in pla
   if (ios) fireEvent.press(screen.getByRole('combobox', { name: 'Year' }));
   fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', '2026');
   expect(onChange).toHaveBeenCalledWith(2026);
+});
+
+test("a sheet closes on the system's Back, and on iOS without a fade that would block the next one", async () => {
+  const onClose = jest.fn();
+  await renderPart(
+    <Sheet visible title="Card" onClose={onClose}>
+      <Text>Page</Text>
+    </Sheet>,
+  );
+  const modal = screen.UNSAFE_getByType(Modal);
+  expect(modal.props.animationType).toBe(ios ? 'none' : 'fade');
+  fireEvent(modal, 'requestClose');
+  expect(onClose).toHaveBeenCalled();
 });
