@@ -16,7 +16,7 @@ interface PaymentOutlook {
   choices: Choices;
 }
 
-const asIfPaid = (payment: Payment): Counted => ({ ...payment, elsewhere: false, ticks: {} });
+const asIfPaid = (payment: Payment): Counted => ({ elsewhere: false, ticks: {}, ...payment });
 
 export function warningsFor(
   { paid, inProgress, payment, choices }: PaymentOutlook,

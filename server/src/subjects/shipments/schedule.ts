@@ -32,7 +32,6 @@ export type PlannedParcel = Pick<ParcelRecord, (typeof plannedFields)[number]>;
 const insertPlanned = rawStatement(insertFromJson(parcels, plannedFields, sql.placeholder('rows')));
 
 const withNoNews = (planned: PlannedParcel): ParcelRecord => ({
-  ...planned,
   exportId: null,
   endedAs: null,
   requestedPreferences: null,
@@ -47,6 +46,7 @@ const withNoNews = (planned: PlannedParcel): ParcelRecord => ({
   remindAt: null,
   nextEventAt: null,
   events: [],
+  ...planned,
 });
 
 export function addParcels(tx: Tx, planned: readonly PlannedParcel[]): ParcelRecord[] {
@@ -73,7 +73,6 @@ export function scheduleParcels({ clock }: Services, tx: Tx, paid: PaidDonation)
   const preferences = key.seal<ParcelPreferences>({ address, addressId, timeSlot: 'any', awayPeriods: [] });
   const planned = dueDatesOf(gift.window ?? OPEN_WINDOW, gift.parcelCount, paidAt).map(
     (due, index): PlannedParcel => ({
-      ...due,
       id: randomUUID(),
       userId,
       donationId,
@@ -86,6 +85,7 @@ export function scheduleParcels({ clock }: Services, tx: Tx, paid: PaidDonation)
       preferences,
       createdAt: paidAt,
       updatedAt: paidAt,
+      ...due,
     }),
   );
   return deliveryView(addParcels(tx, planned), key, clock.now());

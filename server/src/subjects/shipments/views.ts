@@ -21,34 +21,34 @@ export function summaryView(parcel: Omit<ParcelRow, 'queue'>, now: Date): z.inpu
   const { id, donationId, number, reference, round, rounds, temperature, dueFrom, dueTo } = parcel;
   const { status, endedAs, statusAt, updatedAt, carrier, holdUntil } = parcel;
   return {
-    ...{ id, donationId, number, reference, round, rounds, temperature, dueFrom, dueTo },
-    ...{ status, endedAs, statusAt, updatedAt, carrier },
     holdUntil: endedAs ? null : holdUntil,
     isResend: number > rounds,
     late: isLate(parcel, now),
+    ...{ id, donationId, number, reference, round, rounds, temperature, dueFrom, dueTo },
+    ...{ status, endedAs, statusAt, updatedAt, carrier },
   };
 }
 
 export function trackedView(parcel: ParcelRecord, key: DonorKey, now: Date): z.input<typeof trackedParcel> {
   const carrierTrackingNo = parcel.trackingNo && key.open(parcel.trackingNo);
   return {
-    ...summaryView(parcel, now),
-    ...carrierLinks(parcel.carrier, carrierTrackingNo),
     carrierTrackingNo,
     shipsOn: isUnshipped(parcel) && parcel.nextEventAt ? japanDay(parcel.nextEventAt) : null,
     withSupplier: isWithSupplier(parcel),
     steps: stepsOf(journeyOfParcel(parcel), parcel.createdAt, parcel.endedAs !== null),
+    ...summaryView(parcel, now),
+    ...carrierLinks(parcel.carrier, carrierTrackingNo),
   };
 }
 
 export const parcelView = (parcel: ParcelRecord, key: DonorKey, now: Date): z.input<typeof parcelSchema> => ({
-  ...trackedView(parcel, key, now),
   preferences: key.open(parcel.preferences),
   requestedPreferences: parcel.requestedPreferences && key.open(parcel.requestedPreferences),
   problemReported: parcel.problemReported,
   canChange: isUnshipped(parcel),
   canReceive: canReceive(parcel),
   canReport: !parcel.problemReported && canReport(parcel, now),
+  ...trackedView(parcel, key, now),
 });
 
 const timelineView = (records: readonly ParcelRecord[]): DeliveryView['timeline'] =>

@@ -47,12 +47,12 @@ export const dashboardRoute = handle(getDashboard, async ({ services, donor, que
   const lastYear = overviews[1] ? leftOver(overviews[1], year - 1, now) : null;
   const standing = standingIn(ledger, donor.key);
   return {
-    ...standing,
     year,
     currentYear,
     asOf: now,
     todos: { ...ledger.todos, deduction: standing.openTasks + (lastYear?.openTasks ?? 0) },
     lastYear,
     municipalities: municipalityCards(services, ledger.donations, standing.route),
+    ...standing,
   };
 });

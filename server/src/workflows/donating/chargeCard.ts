@@ -50,7 +50,7 @@ async function startAttempt(
   const now = services.clock.now();
   const attempt: Attempt = { id: randomUUID(), userId: donor.id, donationId, status: 'sent', createdAt: now };
   const checkAt = nextCheck('sent', now, now);
-  const values = { ...key, donationId, now, checkAt, userId: donor.id, attemptId: attempt.id, reply: null };
+  const values = { donationId, now, checkAt, userId: donor.id, attemptId: attempt.id, reply: null, ...key };
   if (acknowledged === undefined) return (await writeAttempt(services.db, values))[0] ? attempt : undefined;
 
   const { written } = await services.transaction(async (tx) => {

@@ -102,7 +102,7 @@ async function tryToCreate(
   key: RequestKey,
 ): Promise<DonationReply | undefined> {
   const { donor } = reader;
-  const [facts] = await readFacts(services.db, { ...order, ...key, userId: donor.id });
+  const [facts] = await readFacts(services.db, { userId: donor.id, ...order, ...key });
   if (!facts) throw unauthenticated();
   if (facts.deletionRequestedAt) throw accountLocked();
   const replay = replayOf<DonationReply>(donor, key, facts.record);
@@ -117,7 +117,6 @@ async function tryToCreate(
   const now = services.clock.now();
   const { window, parcelCount, temperature, supplier } = gift;
   const donation: DonationRow = {
-    ...order,
     id: randomUUID(),
     receiptNo: newReceiptNo(),
     userId: donor.id,
@@ -139,15 +138,16 @@ async function tryToCreate(
     campaignEntryId: null,
     cancelledAt: null,
     cancelReason: null,
+    ...order,
   };
-  const reply = present({ ...untouched, donation, municipality }, reader, parties);
+  const reply = present({ donation, municipality, ...untouched }, reader, parties);
   const written = await writeDonation(services.db, {
-    ...donation,
-    ...key,
     now,
     terms: JSON.stringify(donation.shippingTerms),
     attemptId: null,
     reply: key.keyHash && donor.key.seal(reply),
+    ...donation,
+    ...key,
   });
   return written.length > 0 ? reply : undefined;
 }

@@ -93,8 +93,6 @@ export function present(
   const { donation, refund, points, reviewId } = view;
   const failureCode = donation.state === 'payment_failed' ? (donation.refusalCode ?? 'declined') : undefined;
   return {
-    ...summaryOf(view),
-    ...view.delivery,
     addressId: donation.addressId,
     deliveryAddress: parties.deliveryAddress,
     paymentRef: donation.paymentRef,
@@ -105,6 +103,8 @@ export function present(
     refund,
     points,
     reviewId,
+    ...summaryOf(view),
+    ...view.delivery,
   };
 }
 

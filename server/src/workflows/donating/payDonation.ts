@@ -83,7 +83,7 @@ async function tryToPay(services: Services, payment: Payment): Promise<DonationR
   const { donor, donationId, key } = payment;
   const windowStart = windowStartAt(services.clock.now());
   const facts = found(
-    (await readFacts(services.db, { ...key, donationId, userId: donor.id, windowStart }))[0],
+    (await readFacts(services.db, { donationId, userId: donor.id, windowStart, ...key }))[0],
   );
   const { donation, openAttempt, record, keyIsUnused } = facts;
   const replay = replayOf<DonationReply>(donor, key, record);
@@ -109,6 +109,6 @@ export function payForDonation(
   { card, token = '', acknowledgedWarnings }: PaymentRequest,
 ): Promise<DonationReply> {
   if (card && !acceptsCardFields(services.settings)) throw tokensOnly({ field: 'card' });
-  const payment = { ...call, source: card ? { card } : { token }, acknowledged: acknowledgedWarnings };
+  const payment = { source: card ? { card } : { token }, acknowledged: acknowledgedWarnings, ...call };
   return untilDecided(() => tryToPay(services, payment));
 }

@@ -66,7 +66,7 @@ export async function recordPayment(
     municipalityName: municipality.prefecture + municipality.name,
   });
   countSale(tx, { giftId, paidAt, change: 1 });
-  return { ...untouched, municipality, donation, parties, delivery, points: earned?.points ?? 0 };
+  return { municipality, donation, parties, ...untouched, delivery, points: earned?.points ?? 0 };
 }
 
 async function recordRefusal(

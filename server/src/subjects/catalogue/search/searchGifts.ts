@@ -70,7 +70,6 @@ function valuesOf(query: GiftQuery, now: Date, size: number): SearchValues {
         ? bandsBetween(after.score, maxAmount)
         : bandsBetween(minAmount, after.score).reverse();
   return {
-    ...testsOf(demandsOfQuery(query)),
     bands,
     minAmount,
     maxAmount,
@@ -79,6 +78,7 @@ function valuesOf(query: GiftQuery, now: Date, size: number): SearchValues {
     unsoldScore: unsoldAfter.score,
     unsoldId: unsoldAfter.id,
     size,
+    ...testsOf(demandsOfQuery(query)),
   };
 }
 
