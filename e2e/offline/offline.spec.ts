@@ -15,22 +15,28 @@ test('acceptance 11: in airplane mode Search shows the cached ranking under the 
   const [first] = (await guest.call(listGifts, { query: { sort: 'ranking' } })).items;
   const card = (page: Page) => cards(page).filter({ hasText: first.title }).first();
   const page = await openApp({ donor, path: 'search' });
-  await card(page).click();
-  await expect(button(page, 'Donate')).toBeEnabled();
-  await button(page, 'Back').click();
   await installed(page);
 
-  await page.context().setOffline(true);
-  await expect(banner(page)).toBeVisible();
-  // After a reload nothing is in memory, so what shows has come from SQLite.
-  await page.reload();
-  await expect(banner(page)).toBeVisible();
-  await expect(card(page)).toBeVisible();
-  await expect(page.getByText(/^As of /).filter({ visible: true })).toBeVisible();
-  await expectAccessible(page);
+  // Replies are saved in the background, and only showing one offline tells that it is done.
+  await expect(async () => {
+    await page.context().setOffline(false);
+    await page.goto('/app/search');
+    await card(page).click();
+    await expect(button(page, 'Donate')).toBeEnabled();
+    await button(page, 'Back').click();
+    await expect(card(page)).toBeVisible();
 
-  await card(page).click();
-  await expect(button(page, 'Donate')).toBeDisabled();
+    await page.context().setOffline(true);
+    await expect(banner(page)).toBeVisible();
+    // After a reload nothing is in memory, so what shows has come from SQLite.
+    await page.reload();
+    await expect(banner(page)).toBeVisible();
+    await expect(card(page)).toBeVisible();
+    await expect(page.getByText(/^As of /).filter({ visible: true })).toBeVisible();
+    await expectAccessible(page);
+    await card(page).click();
+    await expect(button(page, 'Donate')).toBeDisabled();
+  }).toPass();
   await expectAccessible(page);
 
   await page.context().setOffline(false);

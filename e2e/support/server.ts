@@ -28,7 +28,9 @@ function launch(env: NodeJS.ProcessEnv, onOutput: (text: string) => void) {
       });
     }
     child.on('close', () => reject(new Error(`The server ended before it was ready:\n${output}`)));
-    process.once('exit', () => child.kill('SIGKILL'));
+    const kill = () => child.kill('SIGKILL');
+    process.once('exit', kill);
+    child.once('exit', () => process.off('exit', kill));
   });
 }
 

@@ -1,6 +1,7 @@
 import {
   formatJapanDate,
   formatJapanDateTime,
+  formatNumber,
   formatYen,
   languages,
   prefecturesInEnglish,
@@ -44,12 +45,10 @@ export interface Formats {
   prefecture(name: Prefecture): string;
 }
 
-const grouping = new Intl.NumberFormat('en-US');
-
 const formatsIn = (language: Language): Formats => ({
   language,
   yen: (amount) => formatYen(amount, language),
-  number: (value) => grouping.format(value),
+  number: formatNumber,
   date: (instant) => formatJapanDate(instant, language),
   dateTime: (instant) => formatJapanDateTime(instant, language),
   prefecture: (name) => (language === 'ja' ? name : prefecturesInEnglish[name]),

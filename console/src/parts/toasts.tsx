@@ -32,7 +32,7 @@ export function Toasts(): ReactElement {
       {shown.useValue().map(({ key, message, failed }) => (
         <div
           key={key}
-          className="flex items-center gap-3 rounded-card bg-band py-1 pl-4 pr-1 text-page shadow-lg"
+          className="flex items-center gap-3 rounded-card bg-band py-1 pl-4 pr-1 text-page shadow-floating"
         >
           {failed ? (
             <CircleAlert className="shrink-0 text-bad" />

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { endpoint, id, listOf, pageQuery, timestamp, wholeNumber } from '../core';
+import { endpoint, formatNumber, id, listOf, pageQuery, timestamp, wholeNumber } from '../core';
 import { donorReference } from '../notifications/announcements';
 import { MAX_POINTS } from './campaign';
 
@@ -7,14 +7,8 @@ export const pointSpendReasons = ['used', 'expired'] as const;
 export const pointReasons = ['campaign', ...pointSpendReasons] as const;
 type PointReason = (typeof pointReasons)[number];
 
-const grouping = new Intl.NumberFormat('en-US');
-
-/** `2,800` or `−2,800`. */
-export const formatPoints = (points: number): string =>
-  `${points < 0 ? '−' : ''}${grouping.format(Math.abs(points))}`;
-
 /** `+2,800` or `−2,800`. */
-export const formatPointChange = (delta: number): string => `${delta > 0 ? '+' : ''}${formatPoints(delta)}`;
+export const formatPointChange = (delta: number): string => `${delta > 0 ? '+' : ''}${formatNumber(delta)}`;
 
 const pointLedgerRow = z.object({
   id,

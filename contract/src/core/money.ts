@@ -12,8 +12,9 @@ export function yen(amount: number): Yen {
 
 const grouping = new Intl.NumberFormat('en-US');
 
-export function formatYen(amount: number, language: Language): string {
-  const sign = amount < 0 ? '−' : '';
-  const digits = grouping.format(Math.abs(amount));
-  return language === 'ja' ? `${sign}${digits}円` : `${sign}¥${digits}`;
-}
+/** `2,800` or `−2,800`, the same in both languages. */
+export const formatNumber = (value: number): string =>
+  `${value < 0 ? '−' : ''}${grouping.format(Math.abs(value))}`;
+
+export const formatYen = (amount: number, language: Language): string =>
+  language === 'ja' ? `${formatNumber(amount)}円` : formatNumber(amount).replace(/\d/, '¥$&');

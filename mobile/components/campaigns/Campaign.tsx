@@ -1,4 +1,4 @@
-import { formatPoints, formatRate, type Campaign as CampaignReply } from '@hometown-tax/contract';
+import { formatNumber, formatRate, type Campaign as CampaignReply } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +16,7 @@ function Terms({ campaign }: { campaign: CampaignReply }): ReactElement {
   const { t } = useTranslation('campaigns');
   const format = useFormat();
   const { status, entry, startAt, endAt, rateBp, capPoints } = campaign;
-  const points = (count: number): string => t('pointCount', { points: formatPoints(count) });
+  const points = (count: number): string => t('pointCount', { points: formatNumber(count) });
   return (
     <>
       <CampaignFace campaign={campaign} />

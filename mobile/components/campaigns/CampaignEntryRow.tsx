@@ -1,4 +1,4 @@
-import { formatPoints, formatRate, type Campaign } from '@hometown-tax/contract';
+import { formatNumber, formatRate, type Campaign } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +15,7 @@ function Offer({ campaign, points }: { campaign: Campaign; points: number }): Re
     <View className="gap-2 rounded-card border border-highlight bg-highlight-soft p-4">
       <View className="gap-0.5">
         <Text variant="small">{t('titleWithRate', { title, rate: formatRate(rateBp) })}</Text>
-        <Text bold>{t(outcome, { points: formatPoints(points) })}</Text>
+        <Text bold>{t(outcome, { points: formatNumber(points) })}</Text>
       </View>
       {entry ? (
         <Badge tone="good" icon="checkmark-circle" label={t('entered')} />

@@ -1,4 +1,4 @@
-import { formatPointChange, formatPoints, ledgerRowKind, type PointLedgerRow } from '@hometown-tax/contract';
+import { formatPointChange, formatNumber, ledgerRowKind, type PointLedgerRow } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +15,7 @@ function Balance({ balance }: { balance: number }): ReactElement {
         {t('points.balance')}
       </Text>
       <Text variant="figure" tone={balance < 0 ? 'bad-text' : 'body'}>
-        {formatPoints(balance)}
+        {formatNumber(balance)}
         <Text bold tone="muted">
           {' '}
           pt

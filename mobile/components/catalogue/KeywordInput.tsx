@@ -11,10 +11,12 @@ interface KeywordInputProps {
   maxLength: number;
   /** Called once typing pauses, and at once on Enter or on clearing. It must not change between renders. */
   onSettled: (text: string) => void;
+  /** Called at each key press, with whether the field has any text. */
+  onTyped?: (hasText: boolean) => void;
 }
 
 /** It holds the typed text itself, so a key press redraws the field and not the list beneath it. */
-export function KeywordInput({ onSettled, ...input }: KeywordInputProps): ReactElement {
+export function KeywordInput({ onSettled, onTyped, ...input }: KeywordInputProps): ReactElement {
   const { t } = useTranslation('catalogue');
   const [text, setText] = useState('');
   const settle = useMemo(() => debounce(onSettled, PAUSE_MS), [onSettled]);
@@ -22,6 +24,7 @@ export function KeywordInput({ onSettled, ...input }: KeywordInputProps): ReactE
 
   const type = (typed: string): void => {
     setText(typed);
+    onTyped?.(typed !== '');
     settle(typed);
     if (typed === '') settle.flush();
   };

@@ -13,6 +13,8 @@ import { Shortcuts } from './Shortcuts';
 export function Search(): ReactElement {
   const { t } = useTranslation('catalogue');
   const [keyword, setKeyword] = useState('');
+  // The shortcuts make way at the first key, so that the list has moved up before the results come.
+  const [hasText, setHasText] = useState(false);
   const [filters, setFilters] = useState<SearchFilters>({});
   const [sort, setSort] = useState<GiftSort>('ranking');
   const [freshStarts, setFreshStarts] = useState(0);
@@ -28,6 +30,7 @@ export function Search(): ReactElement {
   const clear = (): void => {
     if (filtered) return setFilters({});
     setKeyword('');
+    setHasText(false);
     setFreshStarts(freshStarts + 1);
   };
 
@@ -48,6 +51,7 @@ export function Search(): ReactElement {
             placeholder={t('search.placeholder')}
             maxLength={MAX_KEYWORD_LENGTH}
             onSettled={setKeyword}
+            onTyped={setHasText}
           />
         </View>
       }
@@ -58,7 +62,7 @@ export function Search(): ReactElement {
         onClear={filtered || keyword ? clear : undefined}
         controls={
           <>
-            {keyword === '' && <Shortcuts />}
+            {!hasText && <Shortcuts />}
             <FilterBar
               filters={filters}
               onChange={changeFilters}

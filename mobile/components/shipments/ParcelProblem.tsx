@@ -1,7 +1,7 @@
 import { problemKindNames, problemKinds, problemReport, type ProblemReport } from '@hometown-tax/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormScreen, SelectField, TextField, useSchemaForm } from '@/components/common';
+import { FormScreen, SelectField, StaleNotice, TextField, useSchemaForm } from '@/components/common';
 import { useFormat } from '@/i18n';
 import type { ScreenProps } from '@/routes/navigation';
 import { showToast } from '@/services/toast';
@@ -14,7 +14,7 @@ export function ParcelProblem({ route, navigation }: ScreenProps<'ParcelProblem'
   const { language } = useFormat();
   const dispatch = useAppDispatch();
   const params = { id: route.params.parcelId };
-  const parcel = parcelQuery.useQuery({ params }).currentData;
+  const { currentData: parcel, error, refetch } = parcelQuery.useQuery({ params });
   const form = useSchemaForm(problemReport, { text: '' });
 
   async function send(body: ProblemReport): Promise<void> {
@@ -25,7 +25,7 @@ export function ParcelProblem({ route, navigation }: ScreenProps<'ParcelProblem'
 
   return (
     <FormScreen title={t('problem.title')} form={form} submitLabel={t('problem.send')} onSubmit={send}>
-      {parcel && <ParcelHeading parcel={parcel} />}
+      {parcel ? <ParcelHeading parcel={parcel} /> : <StaleNotice error={error} onRetry={refetch} />}
       <SelectField
         name="kind"
         label={t('problem.kind')}

@@ -5,9 +5,13 @@ const tooCommon = problem(422, 'common_password', {
   en: 'This password is so common that it is easy to guess. Choose another.',
 });
 
-/** For a password that someone is choosing. The list is loaded at its first use, which keeps start-up quick. */
-export async function refuseCommonPassword(password: string, field: string): Promise<void> {
+/** The list is loaded at its first use, which keeps start-up quick. */
+export async function isCommonPassword(password: string): Promise<boolean> {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
-  if (dictionary['passwords-common'].includes(password.normalize('NFKC').toLowerCase()))
-    throw tooCommon({ field });
+  return dictionary['passwords-common'].includes(password.normalize('NFKC').toLowerCase());
+}
+
+/** For a password that someone is choosing. */
+export async function refuseCommonPassword(password: string, field: string): Promise<void> {
+  if (await isCommonPassword(password)) throw tooCommon({ field });
 }

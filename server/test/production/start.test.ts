@@ -23,13 +23,13 @@ import { DEMO_DONOR } from '../../src/subjects/accounts/demoAccount';
 import { createGift } from '../support/catalogue';
 import { onPostgres, OPERATOR, scratchStore } from '../support/database';
 import { CARDS, donate } from '../support/donations';
-import { spawnServer } from '../support/process';
+import { runCommand, spawnServer } from '../support/process';
 
 const PATIENCE = { timeout: 20_000 };
 
 // Production refuses the embedded database.
 describe.runIf(onPostgres)('a whole start in production mode', () => {
-  let store, smtp, server;
+  let store, smtp, server, withCommonPassword;
   const mails = [];
   const file = (name) => join(store.env.DATA_DIR, name);
 
@@ -56,24 +56,29 @@ describe.runIf(onPostgres)('a whole start in production mode', () => {
     });
     await new Promise((resolve) => smtp.listen(0, '127.0.0.1', resolve));
 
-    server = await spawnServer(
-      {
-        ...store.env,
-        MODE: 'production',
-        DEMO_CATALOGUE: 'on',
-        PUBLIC_URL: 'https://127.0.0.1:0',
-        MASTER_KEYS: randomBytes(32).toString('base64'),
-        TLS_CERT_FILE: file('cert.pem'),
-        TLS_KEY_FILE: file('key.pem'),
-        PAYMENT_ADAPTER: packagePath('server/test/production/tokenAdapter.js'),
-        SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-        MAIL_FROM: 'portal@example.com',
-      },
-      file('ca.pem'),
-    );
+    const env = {
+      ...store.env,
+      MODE: 'production',
+      DEMO_CATALOGUE: 'on',
+      PUBLIC_URL: 'https://127.0.0.1:0',
+      MASTER_KEYS: randomBytes(32).toString('base64'),
+      TLS_CERT_FILE: file('cert.pem'),
+      TLS_KEY_FILE: file('key.pem'),
+      PAYMENT_ADAPTER: packagePath('server/test/production/tokenAdapter.js'),
+      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+      MAIL_FROM: 'portal@example.com',
+    };
+    withCommonPassword = runCommand({ ...env, OPERATOR_PASSWORD: 'q1w2e3r4t5y6' });
+    await withCommonPassword.exited;
+    server = await spawnServer(env, file('ca.pem'));
     server.operator = await server.signInOperator();
   });
   afterAll(async () => (await server?.stop(), smtp?.close(), store?.remove()));
+
+  test('refuses a first operator whose password is common', async () => {
+    expect(await withCommonPassword.exited).toBe(1);
+    expect(withCommonPassword.output()).toContain('OPERATOR_PASSWORD is so common');
+  });
 
   test('there is no demo data, demo donor, test card or demo clock', async () => {
     const { guest, operator } = server;

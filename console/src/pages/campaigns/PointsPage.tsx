@@ -1,6 +1,6 @@
 import {
   formatPointChange,
-  formatPoints,
+  formatNumber,
   ledgerRowKind,
   lookUpDonorPoints,
   pointSpendReasons,
@@ -63,7 +63,7 @@ function Ledger({ donor }: { donor: string }): ReactElement {
     <>
       {balance !== undefined && (
         <div className="flex flex-wrap items-center justify-between gap-4">
-          <h2 className="text-xl font-bold text-ink">{t('balance', { points: formatPoints(balance) })}</h2>
+          <h2 className="text-xl font-bold text-ink">{t('balance', { points: formatNumber(balance) })}</h2>
           <Button tone="main" icon={Minus} disabled={balance <= 0} onClick={() => setIsSpending(true)}>
             {t('spend')}
           </Button>

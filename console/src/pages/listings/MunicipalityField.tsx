@@ -6,7 +6,7 @@ import { Field } from '@/parts';
 import { useMunicipalityTexts } from './texts';
 
 const SUGGESTIONS = 8;
-const popup = 'absolute inset-x-0 z-10 mt-2 rounded-card border border-line bg-page shadow-lg';
+const popup = 'absolute inset-x-0 z-10 mt-2 rounded-card border border-line bg-page shadow-floating';
 
 /** Only ever the matches of `q` itself, so that a quick Enter cannot take those of fewer letters. */
 function useMatches(q: string | undefined): { matches: Municipality[]; trouble?: string } {

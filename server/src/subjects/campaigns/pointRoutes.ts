@@ -1,5 +1,5 @@
 import {
-  formatPoints,
+  formatNumber,
   listPoints,
   lookUpDonorPoints,
   type List,
@@ -58,7 +58,7 @@ export const pointRoutes: Route[] = [
       }
       const balance = await pointsBalance(tx, userId);
       if (points > balance) {
-        const left = formatPoints(balance);
+        const left = formatNumber(balance);
         const wording = {
           ja: `残高（${left}ポイント）を超えています。`,
           en: `That is more than the balance of ${left}.`,

@@ -1,5 +1,6 @@
 import { email } from '@hometown-tax/contract';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { isCommonPassword } from '../../platform/commonPasswords';
 import { type Database, statement } from '../../platform/database';
 import type { Operator } from '../../platform/http';
 import { hashPassword } from '../../platform/passwords';
@@ -40,6 +41,9 @@ export async function ensureFirstOperator(services: Services): Promise<string[]>
   }
   const address = email.parse(OPERATOR_EMAIL ?? 'operator@example.com');
   const password = OPERATOR_PASSWORD ?? generatedPassword();
+  if (MODE === 'production' && (await isCommonPassword(password))) {
+    throw new StartupError('OPERATOR_PASSWORD is so common that it is easy to guess. Choose another.');
+  }
   await createOperator(services, address, password);
   return [
     `Operator: ${address} / ${OPERATOR_PASSWORD ? '(OPERATOR_PASSWORD)' : `${password} (shown only this once)`}`,
