@@ -18,11 +18,14 @@ interface GiftCardProps {
   corner?: ReactNode;
 }
 
-function PictureLabels({ gift }: { gift: GiftSummary }): ReactElement {
+type Labels = Pick<GiftSummary, 'availability' | 'demo'>;
+
+// Most gifts have the same labels, so a recycled card seldom redraws them.
+const PictureLabels = memo(function PictureLabels({ availability, demo }: Labels): ReactElement {
   const { t } = useTranslation('catalogue');
   return (
     <>
-      {gift.availability !== 'available' && (
+      {availability !== 'available' && (
         <View className="absolute inset-0 items-center justify-center bg-page/60 p-1">
           <Text
             variant="small"
@@ -30,11 +33,11 @@ function PictureLabels({ gift }: { gift: GiftSummary }): ReactElement {
             tone="page"
             className="overflow-hidden rounded-tile bg-band px-3 py-1 text-center"
           >
-            {t(`availability.${gift.availability}`)}
+            {t(`availability.${availability}`)}
           </Text>
         </View>
       )}
-      {gift.demo && (
+      {demo && (
         <Text
           variant="tab"
           tone="muted"
@@ -45,7 +48,7 @@ function PictureLabels({ gift }: { gift: GiftSummary }): ReactElement {
       )}
     </>
   );
-}
+});
 
 export const GiftCard = memo(function GiftCard({ gift, tile, corner }: GiftCardProps): ReactElement {
   const format = useFormat();
@@ -59,7 +62,7 @@ export const GiftCard = memo(function GiftCard({ gift, tile, corner }: GiftCardP
     >
       <View>
         <GiftPicture path={gift.images[0]} size={tile ? undefined : CARD_PICTURE_SIZE}>
-          <PictureLabels gift={gift} />
+          <PictureLabels availability={gift.availability} demo={gift.demo} />
         </GiftPicture>
         {corner}
       </View>
