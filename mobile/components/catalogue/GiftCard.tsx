@@ -70,8 +70,8 @@ export const GiftCard = memo(function GiftCard({ gift, tile, corner }: GiftCardP
         <Text variant="caption" tone="muted" numberOfLines={tile ? 1 : 2}>
           {municipalityLabel(gift.municipality, format.language)}
         </Text>
-        {/* Tiles of one height spare the grid a second layout for each row. */}
-        <Text variant="small" numberOfLines={3} className={tile ? 'min-h-[3.75rem] grow' : 'grow'}>
+        {/* Room for two lines gives most tiles one height, which spares the grid a second layout. */}
+        <Text variant="small" numberOfLines={3} className={tile ? 'min-h-10 grow' : 'grow'}>
           {gift.title}
         </Text>
         <Text variant="heading">{format.yen(gift.donationAmount)}</Text>
