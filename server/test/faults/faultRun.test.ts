@@ -22,6 +22,9 @@ test.runIf(onPostgres)(
     await (
       await world.signInOperator()
     ).call(setDemoClock, { body: { now: `${year}-02-01T00:00:00+09:00` } });
+    // The process that was not told takes a moment to notice.
+    for (const server of world.eachServer)
+      await vi.waitUntil(async () => japanYear((await server.call(getService)).now) === year, 30_000);
     const crowd = await gatherCrowd(world, random, {
       year,
       donorCount: Math.min(OPERATIONS / 100, 200),

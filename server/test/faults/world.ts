@@ -34,6 +34,7 @@ export async function startWorld(seed, random) {
         .pick(transports)(request)
         .catch(() => UNREACHED),
     ),
+    eachServer: transports.map((transport) => callersOn(transport).guest),
     query: async (text) => (await pool.query(text)).rows,
     async killServer() {
       const index = random.below(2);
