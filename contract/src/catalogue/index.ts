@@ -3,3 +3,4 @@ export * from './municipalities';
 export * from './pictures';
 export * from './search';
 export * from './shipping';
+export * from './shipWindowText';

@@ -28,6 +28,14 @@ describe('due dates', () => {
     expect(spans({ kind: 'season', fromMonth, toMonth }, 1, day)).toEqual([expected]);
   });
 
+  test.each([
+    ['during the season before it', '2027-07-10', '2028-07-01 2028-08-31'],
+    ['during its own', '2028-07-10', '2028-07-11 2028-08-31'],
+    ['after it', '2028-10-01', '2029-07-01 2029-08-31'],
+  ])('a pre-order, paid %s', (_, day, expected) => {
+    expect(spans(shippingWindowFromText('2028年7月〜8月'), 1, day)).toEqual([expected]);
+  });
+
   test('a recurring seasonal gift has one parcel in each month', () => {
     expect(spans({ kind: 'season', fromMonth: 11, toMonth: 1 }, 3, '2027-06-01')).toEqual([
       '2027-11-01 2027-11-30',
@@ -39,14 +47,17 @@ describe('due dates', () => {
   test.each([
     ['入金確認後、２週間〜１ヶ月', { kind: 'days', minDays: 14, maxDays: 30 }],
     ['30日以内', { kind: 'days', minDays: 1, maxDays: 30 }],
-    ['2027年9月上旬～10月下旬', { kind: 'season', fromMonth: 9, toMonth: 10 }],
+    ['2027年9月上旬～10月下旬', { kind: 'season', fromMonth: 9, toMonth: 10, fromYear: 2027 }],
+    ['令和１０年６月発送', { kind: 'season', fromMonth: 6, toMonth: 6, fromYear: 2028 }],
+    ['令和8年産 1月〜2月', { kind: 'season', fromMonth: 1, toMonth: 2 }],
+    ['December to February 2029', { kind: 'season', fromMonth: 12, toMonth: 2, fromYear: 2028 }],
     ['1-2 months', { kind: 'days', minDays: 30, maxDays: 60 }],
     ['December to February', { kind: 'season', fromMonth: 12, toMonth: 2 }],
     ['入金確認後2週間以内（12月は1ヶ月程度）', { kind: 'days', minDays: 1, maxDays: 14 }],
     ['30日以内 ※8月は発送を休止します', { kind: 'days', minDays: 1, maxDays: 30 }],
     ['通年（12月29日〜1月3日を除く）', { kind: 'days', minDays: 7, maxDays: 60 }],
     ['収穫しだい（9月〜10月）', { kind: 'season', fromMonth: 9, toMonth: 10 }],
-    ['2027/11/15〜12/25', { kind: 'season', fromMonth: 11, toMonth: 12 }],
+    ['2027/11/15〜12/25', { kind: 'season', fromMonth: 11, toMonth: 12, fromYear: 2027 }],
     ['6月中旬頃', { kind: 'season', fromMonth: 6, toMonth: 6 }],
     ['10月以降、順次発送', { kind: 'season', fromMonth: 10, toMonth: 3 }],
     ['順次発送', { kind: 'days', minDays: 7, maxDays: 60 }],

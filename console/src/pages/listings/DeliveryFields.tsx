@@ -17,6 +17,11 @@ const startingWindows: Record<ShippingWindow['kind'], ShippingWindow> = {
 };
 const boundsOf = { days: ['minDays', 'maxDays'], season: ['fromMonth', 'toMonth'] } as const;
 
+function readingOf(window: ShippingWindow): 'readAsDays' | 'readAsSeason' | 'readAsPreOrder' {
+  if (window.kind === 'days') return 'readAsDays';
+  return window.fromYear ? 'readAsPreOrder' : 'readAsSeason';
+}
+
 function WindowFields(): ReactElement {
   const t = useGiftTexts();
   const { setValue } = useFormContext<GiftFields>();
@@ -43,10 +48,13 @@ function WindowFields(): ReactElement {
           {boundsOf[window.kind].map((bound) => (
             <TextField key={bound} name={`window.${bound}`} label={t(bound)} inputMode="numeric" />
           ))}
+          {window.kind === 'season' && (
+            <TextField name="window.fromYear" label={t('fromYear')} inputMode="numeric" optional />
+          )}
         </div>
       )}
       <p className="px-1 text-xs leading-relaxed text-muted">
-        {!window && shipWindow && <b>{t(read.kind === 'days' ? 'readAsDays' : 'readAsSeason', read)} </b>}
+        {!window && shipWindow && <b>{t(readingOf(read), read)} </b>}
         {t('windowHint')}
       </p>
     </div>

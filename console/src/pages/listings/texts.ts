@@ -94,6 +94,7 @@ export const useGiftTexts = defineTexts('gifts', {
   maxDays: { ja: '最長（日）', en: 'Most days' },
   fromMonth: { ja: '開始月（1〜12）', en: 'First month (1–12)' },
   toMonth: { ja: '終了月（1〜12）', en: 'Last month (1–12)' },
+  fromYear: { ja: '開始年（先行予約）', en: 'First year, for a pre-order' },
   readAsDays: {
     ja: '入金から{{minDays}}〜{{maxDays}}日として扱います。',
     en: 'Taken as {{minDays}} to {{maxDays}} days after payment.',
@@ -101,6 +102,10 @@ export const useGiftTexts = defineTexts('gifts', {
   readAsSeason: {
     ja: '{{fromMonth}}月〜{{toMonth}}月として扱います。',
     en: 'Taken as months {{fromMonth}} to {{toMonth}}.',
+  },
+  readAsPreOrder: {
+    ja: '{{fromYear}}年以降の{{fromMonth}}月〜{{toMonth}}月として扱います。',
+    en: 'Taken as months {{fromMonth}} to {{toMonth}}, from {{fromYear}}.',
   },
 
   pictures: { ja: '画像', en: 'Pictures' },

@@ -23,10 +23,12 @@ function wholeMonth(day: string, monthsLater: number): DueDates {
   return { dueFrom: dayOf(year, month + monthsLater, 1), dueTo: dayOf(year, month + monthsLater + 1, 0) };
 }
 
-function nextSeason(fromMonth: number, toMonth: number, paidOn: string): DueDates {
+type Season = Extract<ShippingWindow, { kind: 'season' }>;
+
+function nextSeason({ fromMonth, toMonth, fromYear = 0 }: Season, paidOn: string): DueDates {
   const lastMonth = toMonth < fromMonth ? toMonth + 12 : toMonth;
   const earliestEnd = addDays(paidOn, DAYS_TO_CATCH_SEASON);
-  let year = partsOf(paidOn)[0] - 1;
+  let year = Math.max(fromYear, partsOf(paidOn)[0] - 1);
   while (dayOf(year, lastMonth + 1, 0) < earliestEnd) year += 1;
   return {
     dueFrom: later(dayOf(year, fromMonth, 1), addDays(paidOn, 1)),
@@ -44,7 +46,7 @@ export function dueDatesOf(window: ShippingWindow, parcelCount: number, paidAt: 
     return rounds.map((index) => ({ dueFrom: addMonths(from, index), dueTo: addMonths(to, index) }));
   }
 
-  const season = nextSeason(window.fromMonth, window.toMonth, paidOn);
+  const season = nextSeason(window, paidOn);
   if (parcelCount === 1) return [season];
   const firstMonth = later(season.dueFrom, addDays(paidOn, DAYS_TO_CATCH_SEASON));
   return rounds.map((index) => {
