@@ -2,7 +2,7 @@ import { MAX_WINDOW_DAYS, OPEN_WINDOW, type ShippingWindow } from './shipping';
 
 const UNIT = '営業日|business days?|日|days?|週間?|weeks?|[かカヵケヶ箇]月|months?';
 const SPAN = new RegExp(`(?<![\\d月])(?:(\\d+) ?(${UNIT})? ?(?:[~〜\\-–]|から|to) ?)?(\\d+) ?(${UNIT})`, 'i');
-const MONTHS = /(?:(20\d\d)年 ?)?(?<!\d)(1[0-2]|0?[1-9])(?=月|[~〜\-–]\d+月)/g;
+const MONTHS = /(?:(20\d\d)年 ?)?(?<!\d)(1[0-2]|0?[1-9])(?=(?:[~〜\-–、・,]\d+)*月)/g;
 const SLASHED_DATE = /(?<![\d/])(?:(\d{4})\/)?(\d\d?)\/(\d\d?)(?!\d)/g;
 const REIWA_YEAR = /(?:令和|R)(\d\d?)年/g;
 const YEAR_BEFORE_REIWA = 2018;
@@ -13,7 +13,24 @@ const BRACKETED = /\([^)]*\)/g;
 const EXCEPTION = /除[くき]|以外|休[業みむ止]|不可|できません|except|closed/i;
 /** 「10月以降」 names no end, and a season of October alone would make a November donor wait a year. */
 const OPEN_ENDED = /以降|から|より|順次|[~〜]\s*$|from/i;
+const DEADLINE = /まで|迄|\b(?:by|until)\b/i;
 const OPEN_SEASON_MONTHS = 6;
+/** As in 「12月31日までのお申込みで2月発送」, where only February is about shipping. */
+const ORDER_DEADLINE = /[^、。※()]*までの[おご]?(?:申し?込|入金|寄[付附]|決済)/g;
+const KANJI_COUNT = /(十?)([一二三四五六七八九]?)(?=年|週|[かカヵケヶ箇]?月)/g;
+
+/** Spells spans of time in digits, and in units that `SPAN` knows. */
+const withPlainSpans = (text: string): string =>
+  text
+    .replace(KANJI_COUNT, (count, ten: string, one: string) =>
+      count ? String(ten.length * 10 + (one ? '一二三四五六七八九'.indexOf(one) + 1 : 0)) : '',
+    )
+    .replace(/半年/g, '6ヶ月')
+    .replace(
+      /(?<!\d)([12]) ?(?:年(?=以内|程度|ほど|前後|後)|years?)/g,
+      (_, years: string) => `${Number(years) * 12}ヶ月`,
+    )
+    .replace(/(\d+)[かカヵケヶ箇]月半/g, (_, months: string) => `${Number(months) * 30 + 15}日`);
 
 const monthOf = (year: string | undefined, month: string | number): string =>
   `${year ? `${year}年` : ''}${month}月`;
@@ -31,16 +48,24 @@ const withPlainDates = (text: string): string =>
       return month ? monthOf(year, month) : words;
     });
 
+const monthsAfter = (month: number, count: number): number => ((month + count + 11) % 12) + 1;
+
+function seasonAround(month: number, text: string): [from: number, to: number] {
+  if (DEADLINE.test(text)) return [monthsAfter(month, 1 - OPEN_SEASON_MONTHS), month];
+  return [month, OPEN_ENDED.test(text) ? monthsAfter(month, OPEN_SEASON_MONTHS - 1) : month];
+}
+
 function seasonNamedIn(text: string): ShippingWindow | undefined {
-  const [from, to] = [...text.matchAll(MONTHS)].map(([, year, month]) => ({
+  const named = [...text.matchAll(MONTHS)].map(([, year, month]) => ({
     year: Number(year ?? 0),
     month: Number(month),
   }));
-  if (!from) return undefined;
-  const months = OPEN_ENDED.test(text) ? OPEN_SEASON_MONTHS : 1;
-  const toMonth = to?.month ?? ((from.month + months - 2) % 12) + 1;
-  const fromYear = from.year || (to?.year && to.year - (toMonth < from.month ? 1 : 0));
-  return { kind: 'season', fromMonth: from.month, toMonth, ...(fromYear ? { fromYear } : {}) };
+  const [first, last] = [named[0], named.slice(1).at(-1)];
+  if (!first) return undefined;
+  const [fromMonth, toMonth] = last ? [first.month, last.month] : seasonAround(first.month, text);
+  const dated = named.find(({ year }) => year);
+  const season = { kind: 'season', fromMonth, toMonth } as const;
+  return dated ? { ...season, fromYear: dated.year - (dated.month < fromMonth ? 1 : 0) } : season;
 }
 
 function daysIn(unit: string): number {
@@ -62,7 +87,7 @@ function daysNamedIn(text: string): ShippingWindow | undefined {
  * A remark, as in 「2週間以内（12月は1か月）」, counts only where the rest names no time.
  */
 export function shippingWindowFromText(shipWindow: string): ShippingWindow {
-  const text = withPlainDates(shipWindow.normalize('NFKC'));
+  const text = withPlainDates(withPlainSpans(shipWindow.normalize('NFKC'))).replace(ORDER_DEADLINE, '');
   const [main = '', ...sentences] = text.replace(BRACKETED, ' ').split(/[※。]/);
   const remarks = [...sentences, ...(text.match(BRACKETED) ?? [])].filter(
     (remark) => !EXCEPTION.test(remark),

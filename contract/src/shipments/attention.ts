@@ -8,12 +8,14 @@ export const attentionKinds = [
   'problem_report',
   'carrier_problem',
   'returned',
+  'two_labels',
+  'arrived_before_resend',
   'event_for_unpaid',
   'event_for_cancelled',
 ] as const;
 export type AttentionKind = (typeof attentionKinds)[number];
 
-export const settlements = ['approve', 'decline', 'resend', 'close'] as const;
+export const settlements = ['approve', 'decline', 'resend', 'call_off', 'close'] as const;
 export type Settlement = (typeof settlements)[number];
 
 /** How an operator may settle each kind of item. */
@@ -23,6 +25,8 @@ export const settlementsFor: Record<AttentionKind, readonly Settlement[]> = {
   problem_report: ['resend', 'close'],
   carrier_problem: ['resend', 'close'],
   returned: ['resend', 'close'],
+  two_labels: ['close'],
+  arrived_before_resend: ['call_off', 'close'],
   event_for_unpaid: ['close'],
   event_for_cancelled: ['close'],
 };
@@ -55,7 +59,7 @@ export const settleAttentionItem = endpoint({
   method: 'POST',
   path: '/operator/shipments/attention/:id/settle',
   access: 'operator',
-  summary: 'Approve or decline a request, send a parcel again, or close an item',
+  summary: 'Approve or decline a request, send a parcel again or call that off, or close an item',
   params: idParams,
   body: z.object({ settlement: z.enum(settlements) }),
   reply: emptyReply,

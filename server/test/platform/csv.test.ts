@@ -45,6 +45,11 @@ describe('reading', () => {
     expect((await read('name,amount\nrice,10,000'))[0].fault.en).toContain('more cells than the header');
   });
 
+  test('so does one that pushes only a blank cell past the header, though a stray comma does not', async () => {
+    const rows = await read('name,amount,stock,memo\nrice,12,000,5,\nrice,12000,5,,');
+    expect(rows.map(({ fault }) => fault?.en)).toEqual([expect.stringContaining('more cells'), undefined]);
+  });
+
   test.each([
     ['', 'empty'],
     ['name,price\na,1', 'lacks these columns: amount'],
@@ -76,9 +81,15 @@ describe('cells', () => {
     '2027年1月6日 15時04分',
     '202701061504',
     '46393.6278',
+    '2027/1/6 午後3:04',
+    '2027年1月6日午後3時4分',
     '2027/01/06 3:04:00 PM',
   ])('%s is a time', (cell) => {
     expect(timeCell.parse(cell)).toEqual({ at: new Date('2027-01-06T15:04:00+09:00'), hasTime: true });
+  });
+
+  test('a time may be a whole hour', () => {
+    expect(timeCell.parse('2027年1月6日 14時').at).toEqual(new Date('2027-01-06T14:00:00+09:00'));
   });
 
   test.each(['01/02/2027', '2027/2/30', '27/1/6', '2027/1/6 25:00'])('%s is refused as a date', (cell) => {

@@ -10,6 +10,7 @@ import { describe, expect, test } from 'vitest';
 import { donate } from '../support/donations';
 import { notificationsOf } from '../support/notifications';
 import { useServer } from '../support/server';
+import { trackingNo } from '../support/shipments';
 import { attentionFor, importCsv, paidGift, readAtDesk, statusesOf, unlimited } from './helpers';
 
 const server = useServer(unlimited);
@@ -156,6 +157,45 @@ test('a file past the limit is refused whole', async () => {
   const body = `reference,status\n${`${donation.receiptNo},shipped\n`.repeat(MAX_SHIPMENT_IMPORT_ROWS + 1)}`;
   expect((await server.operator.refusal(importShipments, { body })).message).toMatch(/100,000 rows/);
   expect((await read()).state).toBe('paid');
+});
+
+test('a label file with statuses added is dated by each status, not by the day of shipping', async () => {
+  const { donation, read } = await paidGift(server, { temperature: 'frozen' });
+  const label = `${donation.receiptNo},${NUMBER},2027/6/12`;
+  const file = lines(
+    'お客様管理番号,伝票番号,出荷予定日,配送状況,更新日時',
+    `${label},荷物受付,`,
+    `${label},ご不在,2027/6/15 9:05`,
+  );
+  await importCsv(server, file, { carrier: 'yamato' });
+  expect(await read()).toMatchObject({
+    timeline: [{ occurredAt: '2027-06-11T15:00:00.000Z' }, { occurredAt: '2027-06-15T00:05:00.000Z' }],
+    parcels: [{ status: 'absent', holdUntil: '2027-06-17' }],
+  });
+});
+
+test.each([
+  ['another number', '2027/06/15', `${trackingNo(1)},2027/06/15`, { carrierTrackingNo: trackingNo(1) }],
+  ['another day', '2027/07/01', `${NUMBER},2027/07/09`, { shipsOn: '2027-07-09' }],
+])('a second label with %s needs attention until the first is retracted', async (_, day, second, settled) => {
+  const { donation, parcel, read } = await paidGift(server);
+  const header = 'お客様管理番号,伝票番号,出荷予定日';
+  await importCsv(server, lines(header, `${donation.receiptNo},${NUMBER},${day}`));
+  const { id } = (await readAtDesk(server, parcel)).events.find(({ status }) => status === 'shipped');
+  expect(await attentionFor(server, donation)).toEqual([]);
+
+  await importCsv(server, lines(header, `${donation.receiptNo},${second}`));
+  expect(await attentionFor(server, donation)).toMatchObject([{ kind: 'two_labels' }]);
+  await server.operator.call(retractShipmentEvent, { params: { id }, body: { reason: 'Reprinted' } });
+  expect(await attentionFor(server, donation)).toEqual([]);
+  expect((await read()).parcels).toMatchObject([settled]);
+});
+
+test('a parcel that came before the date on its label is not shipped after it was delivered', async () => {
+  const { donation, read } = await paidGift(server);
+  const ref = donation.receiptNo;
+  await importCsv(server, lines(TEMPLATE, `${ref},配達完了,,,2027/6/13 10:00`, `${ref},shipped,,,2027/6/15`));
+  expect(statusesOf(await read())).toEqual(['shipped', 'delivered']);
 });
 
 test('a label dated ahead ships on its date', async () => {

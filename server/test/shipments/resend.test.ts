@@ -8,8 +8,8 @@ import {
 } from '@hometown-tax/contract';
 import { expect, test } from 'vitest';
 import { useServer } from '../support/server';
-import { addEvent } from '../support/shipments';
-import { attentionFor, paidGift, readAtDesk, settle } from './helpers';
+import { addEvent, trackingNo } from '../support/shipments';
+import { attentionFor, importCsv, paidGift, readAtDesk, settle } from './helpers';
 
 const server = useServer();
 
@@ -42,6 +42,38 @@ test('a re-send that a supplier has already stays', async () => {
     { endedAs: 'replaced' },
     { status: 'preparing', endedAs: null },
   ]);
+});
+
+test("a re-send's news under the bare receipt number goes by its tracking number, or is refused", async () => {
+  const { donation, read } = await wronglyReturned();
+  const missed = `reference,status,carrierTrackingNo\n${donation.receiptNo},absent,${trackingNo(2)}`;
+  expect((await importCsv(server, missed)).errors).toMatchObject([
+    { message: expect.stringMatching(/several parcels/) },
+  ]);
+
+  await addEvent(server, donation, 'shipped', { parcel: 2, carrierTrackingNo: trackingNo(2) });
+  await importCsv(server, missed);
+  expect((await read()).parcels).toMatchObject([
+    { status: 'returned', carrierTrackingNo: null },
+    { status: 'absent', holdUntil: expect.any(String) },
+  ]);
+});
+
+test('when a lost parcel turns up, the operator is asked, and can call off its re-send', async () => {
+  const { donation, pushes, read } = await paidGift(server);
+  await addEvent(server, donation, 'problem');
+  await settle(server, (await attentionFor(server, donation))[0], 'resend');
+  await addEvent(server, donation, 'delivered', { parcel: 1 });
+  const items = await attentionFor(server, donation);
+  expect(items).toMatchObject([{ kind: 'arrived_before_resend' }]);
+
+  await pushes.take();
+  await settle(server, items[0], 'call_off');
+  expect(await read()).toMatchObject({
+    state: 'delivered',
+    parcels: [{ status: 'delivered', endedAs: null }, { endedAs: 'cancelled' }],
+  });
+  expect(await pushes.take()).toMatchObject([{ title: 'Your gift will not be sent again after all' }]);
 });
 
 async function returnForGood(donation, parcel) {

@@ -60,6 +60,15 @@ describe('due dates', () => {
     ['2027/11/15〜12/25', { kind: 'season', fromMonth: 11, toMonth: 12, fromYear: 2027 }],
     ['6月中旬頃', { kind: 'season', fromMonth: 6, toMonth: 6 }],
     ['10月以降、順次発送', { kind: 'season', fromMonth: 10, toMonth: 3 }],
+    ['半年以内', { kind: 'days', minDays: 1, maxDays: 180 }],
+    ['1年以内', { kind: 'days', minDays: 1, maxDays: 360 }],
+    ['二週間〜一ヶ月', { kind: 'days', minDays: 14, maxDays: 30 }],
+    ['１カ月半', { kind: 'days', minDays: 1, maxDays: 45 }],
+    ['十一月', { kind: 'season', fromMonth: 11, toMonth: 11 }],
+    ['6、7月', { kind: 'season', fromMonth: 6, toMonth: 7 }],
+    ['1月・3月・5月', { kind: 'season', fromMonth: 1, toMonth: 5 }],
+    ['2028年3月末まで', { kind: 'season', fromMonth: 10, toMonth: 3, fromYear: 2027 }],
+    ['12月31日までのお申込みで2月発送', { kind: 'season', fromMonth: 2, toMonth: 2 }],
     ['順次発送', { kind: 'days', minDays: 7, maxDays: 60 }],
   ])('the text %s is read as a window', (text, window) => {
     expect(shippingWindowFromText(text)).toEqual(window);

@@ -18,12 +18,14 @@ import { useAttentionTexts } from './attentionTexts';
 import { ParcelLink } from './ParcelStatus';
 import { useTexts } from './texts';
 
-type Effect = 'refundWarning' | 'changeWarning' | 'declineEffect' | 'resendEffect' | 'noResendEffect';
+type Effect =
+  'refundWarning' | 'changeWarning' | 'declineEffect' | 'resendEffect' | 'callOffWarning' | 'noResendEffect';
 
 function effectOf({ kind }: AttentionItem, settlement: Settlement): Effect | undefined {
   if (settlement === 'approve') return kind === 'cancel_request' ? 'refundWarning' : 'changeWarning';
   if (settlement === 'decline') return 'declineEffect';
   if (settlement === 'resend') return 'resendEffect';
+  if (settlement === 'call_off') return 'callOffWarning';
   return kind === 'returned' || kind === 'problem_report' ? 'noResendEffect' : undefined;
 }
 
@@ -68,6 +70,7 @@ function Matter({ item: { kind, report, event } }: { item: AttentionItem }): Rea
   return (
     <>
       <p className="font-bold">{t(kind)}</p>
+      {kind === 'two_labels' && <p>{t('twoLabelsAdvice')}</p>}
       {report && (
         <p className="whitespace-pre-line">{`${problemKindNames[report.kind][language]}\n${report.text}`}</p>
       )}

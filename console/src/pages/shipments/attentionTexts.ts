@@ -11,12 +11,19 @@ export const useAttentionTexts = defineTexts('shipmentAttention', {
   problem_report: { ja: '寄付者からの連絡', en: "Donor's report" },
   carrier_problem: { ja: '配送業者が調査中', en: 'Carrier problem' },
   returned: { ja: '返送', en: 'Returned' },
+  two_labels: { ja: '送り状の重複', en: 'Two labels for one parcel' },
+  twoLabelsAdvice: {
+    ja: '荷物のページで、使わない送り状の「発送済み」を取り消してください。',
+    en: 'On the parcel’s page, retract the “Shipped” of the label that is not used.',
+  },
+  arrived_before_resend: { ja: '再送の前に元の荷物が配達完了', en: 'Delivered before its re-send left' },
   event_for_unpaid: { ja: '未決済の寄付への配送記録', en: 'Event for an unpaid donation' },
   event_for_cancelled: { ja: 'キャンセル済みの寄付への配送記録', en: 'Event for a cancelled donation' },
 
   approve: { ja: '承認', en: 'Approve' },
   decline: { ja: 'お断り', en: 'Decline' },
   resend: { ja: '再送する', en: 'Send again' },
+  call_off: { ja: '再送を中止', en: 'Call off the re-send' },
   close: { ja: '完了にする', en: 'Close' },
   settled: { ja: '対応済みにしました。', en: 'Settled.' },
 
@@ -29,6 +36,10 @@ export const useAttentionTexts = defineTexts('shipmentAttention', {
     en: 'Decline the request for {{reference}}?',
   },
   resendQuestion: { ja: '{{reference}} を再送しますか？', en: 'Send {{reference}} again?' },
+  call_offQuestion: {
+    ja: '{{reference}} の再送を中止しますか？',
+    en: 'Call off the re-send of {{reference}}?',
+  },
   closeQuestion: { ja: '{{reference}} の件を完了にしますか？', en: 'Close this item for {{reference}}?' },
   refundWarning: {
     ja: '寄付をキャンセルして返金します。発送を止めたことを事業者に確認してから承認してください。',
@@ -41,6 +52,10 @@ export const useAttentionTexts = defineTexts('shipmentAttention', {
   resendEffect: {
     ja: '代わりの荷物が「準備待ち」に追加され、寄付者にお知らせが届きます。',
     en: 'A replacement joins “To prepare”, and the donor is told.',
+  },
+  callOffWarning: {
+    ja: '再送の荷物が出力済みの場合は、発送を止めたことを事業者に確認してください。寄付者にお知らせが届きます。',
+    en: 'If the replacement has been exported, have the supplier stop it first. The donor is told.',
   },
   noResendEffect: {
     ja: '再送は行わず、確認が終わったことを寄付者にお知らせします。',

@@ -5,7 +5,7 @@ const REIWA_YEAR_ZERO = 2018;
 const EXCEL_DAY_ZERO = '1899-12-30';
 
 const dayPart = String.raw`(?:(?<year>\d{4})|(?:令和|R)(?<reiwa>\d{1,2}))[-/.年] ?(?<month>\d\d?)[-/.月] ?(?<day>\d\d?)日?(?: ?\(.\))?`;
-const timePart = String.raw`(?:[T ]*(?<hour>\d\d?)[:時](?<minute>\d\d)分?(?::?(?<second>\d\d(?:\.\d+)?)秒?)?(?: ?(?<half>[AP])M)? ?(?<zone>Z|[+-]\d\d:?\d\d)?)?`;
+const timePart = String.raw`(?:[T ]*(?<hour>\d\d?)[:時](?<minute>\d\d|\d(?=分))分?(?::?(?<second>\d\d(?:\.\d+)?)秒?)?(?: ?(?<half>[AP])M)? ?(?<zone>Z|[+-]\d\d:?\d\d)?)?`;
 const spellings = [
   new RegExp(`^${dayPart}${timePart}$`, 'i'),
   new RegExp(String.raw`^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)${timePart}$`, 'i'),
@@ -19,7 +19,12 @@ export interface CellTime {
 }
 
 function readTime(cell: string): CellTime | undefined {
-  const text = cell.normalize('NFKC').replace(/\s+/g, ' ').trim();
+  const text = cell
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/時$/, ':00')
+    .replace(/午([前後]) ?(.+)$/, (_, half: string, time: string) => `${time} ${half === '前' ? 'A' : 'P'}M`);
   // A date whose cell lost its format is a count of days.
   if (/^[4-6]\d{4}(\.\d+)?$/.test(text)) {
     const minutes = Math.round(Number(text) * (DAY_MS / MINUTE_MS));
@@ -71,8 +76,8 @@ function cellOf<Value>(
 
 /** A day or time as spreadsheets spell it, in Japan time unless it gives an offset. The year must come first. */
 export const timeCell = cellOf(readTime, (cell) => ({
-  ja: `「${cell}」を日付として読めません。2027/1/6 のように年から書いてください。`,
-  en: `"${cell}" cannot be read as a date. Write the year first, as in 2027/1/6.`,
+  ja: `「${cell}」を日付として読めません。2027/1/6 や 2027/1/6 14:20 のように年から書いてください。`,
+  en: `"${cell}" cannot be read as a date. Write the year first, as in 2027/1/6 or 2027/1/6 14:20.`,
 }));
 
 /** A whole number, with or without thousands separators and a yen sign. */

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Wording } from '@hometown-tax/contract';
+import { formatNumber, type Wording } from '@hometown-tax/contract';
 import Encoding from 'encoding-japanese';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -121,6 +121,12 @@ const extraCells: Wording = {
   en: 'This row has more cells than the header. Put quotes around a value that holds a comma.',
 };
 
+/** Blank cells past the header's end are harmless, unless a number such as 12,000 has pushed them there. */
+const overflows = (cells: string[], width: number): boolean =>
+  cells.length > width &&
+  (cells.slice(width).some((cell) => cell.trim()) ||
+    cells.some((cell, index) => /^\D?\d{1,3},\d{3}\D?$/.test(`${cell.trim()},${cells[index + 1]}`)));
+
 /** Reads a spreadsheet's text export in whichever of the formats its header fits best. Empty rows are skipped. */
 export async function readTable<Format extends TableFormat<string>>(
   file: Buffer,
@@ -160,7 +166,7 @@ export async function readTable<Format extends TableFormat<string>>(
           });
         }
         if (rows.length === maxRows) {
-          const limit = maxRows.toLocaleString('en-US');
+          const limit = formatNumber(maxRows);
           return refuse(parser, {
             ja: `一度に取り込めるのは${limit}行までです。`,
             en: `A file may have at most ${limit} rows.`,
@@ -169,11 +175,7 @@ export async function readTable<Format extends TableFormat<string>>(
         const cells = Object.fromEntries(
           positions.map(([column, position]) => [column, data[position]?.trim() ?? '']),
         );
-        rows.push({
-          row,
-          cells,
-          fault: data.slice(width).some((cell) => cell.trim()) ? extraCells : undefined,
-        });
+        rows.push({ row, cells, fault: overflows(data, width) ? extraCells : undefined });
       },
     });
   });

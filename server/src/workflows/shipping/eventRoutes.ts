@@ -6,8 +6,11 @@ import { handle } from '../../platform/http';
 import { found, notFound, Problem } from '../../platform/problems';
 import { donations } from '../../subjects/donations/tables';
 import { notify } from '../../subjects/notifications/notify';
+import { settleAttention } from '../../subjects/shipments/attention';
 import { journeyOfParcel, standingEvents } from '../../subjects/shipments/parcelRecords';
-import { eventRetractions, parcels, shipmentEvents } from '../../subjects/shipments/tables';
+import { labelsConflict } from '../../subjects/shipments/rules/labels';
+import { isWithSupplier, unshippedResendOf } from '../../subjects/shipments/rules/parcelState';
+import { attentionItems, eventRetractions, parcels, shipmentEvents } from '../../subjects/shipments/tables';
 import { operatorDonationReply } from '../donating/donationReply';
 import { retractionMessage } from './messages';
 import { noticeOf } from './notices';
@@ -15,7 +18,7 @@ import { reconcile } from './reconcile';
 import { problemIn, recordEvents } from './recordEvents';
 import { lockParcel } from './records';
 import { donationCancelled } from './refusals';
-import { withdrawResend } from './resend';
+import { callOffResend } from './resend';
 
 const addEvent = handle(addShipmentEvent, async ({ services, params, body }) => {
   const [row] = await services.db
@@ -65,10 +68,15 @@ const retract = handle(retractShipmentEvent, ({ services, params, body }) =>
       .values({ eventId: id, reason: record.key.seal(body.reason), at: services.clock.now() });
     const donorHasSeenIt = standingEvents(parcel).includes(event);
     event.retracted = true;
-    if (parcel.status === 'returned' && journeyOfParcel(parcel).status !== 'returned') {
-      await withdrawResend(services, tx, { record, parcel });
+    const wasNotReturned = parcel.status === 'returned' && journeyOfParcel(parcel).status !== 'returned';
+    const replacement = unshippedResendOf(parcel, record.parcels);
+    if (wasNotReturned && replacement && !isWithSupplier(replacement)) {
+      await callOffResend(services, tx, parcel, replacement);
     }
     await reconcile(services, tx, [{ record, parcel }]);
+    if (event.status === 'shipped' && !labelsConflict(parcel.events, services.clock.now())) {
+      await settleAttention(services, tx, eq(attentionItems.parcelId, parcel.id), ['two_labels'], 'lapsed');
+    }
     if (donorHasSeenIt) {
       await notify(services, tx, [
         noticeOf(record, parcel, `retraction:${id}`, retractionMessage(event.status, parcel.status)),

@@ -1,49 +1,16 @@
 import type { Carrier } from '@hometown-tax/contract';
 import type { TableFormat } from '../../platform/csv';
 
-export type ImportColumn = 'reference' | 'status' | 'carrier' | 'trackingNo' | 'date' | 'time';
+export type ImportColumn = 'reference' | 'status' | 'carrier' | 'trackingNo' | 'shipDate' | 'date' | 'time';
 
 export interface ImportFormat extends TableFormat<ImportColumn> {
   /** The carrier whose label software writes it. Its rows mean "shipped". */
   labelsOf?: Carrier;
 }
 
-const statusHeadings = ['status', '配送状況', 'ステータス', '配送ステータス', '配達状況'];
-const labelHeadings = { status: statusHeadings, carrier: [], time: [] };
-
-const template: ImportFormat = {
-  headings: {
-    reference: [
-      'reference',
-      'receiptNo',
-      'receipt number',
-      '受付番号',
-      '管理番号',
-      'お客様管理番号',
-      'お客様側管理番号',
-    ],
-    status: statusHeadings,
-    carrier: ['carrier', '配送業者', '配送会社', '運送会社'],
-    trackingNo: [
-      ...['carrierTrackingNo', 'trackingNo', 'tracking number', '追跡番号', '伝票番号', '送り状番号'],
-      ...['お問い合わせ番号', 'お問い合せ送り状No', 'お問い合わせ送り状No'],
-    ],
-    date: [
-      'occurredAt',
-      'date',
-      '日時',
-      '発生日時',
-      '更新日時',
-      '配達日時',
-      '日付',
-      '配達日',
-      '出荷日',
-      '発送日',
-    ],
-    time: ['time', '時刻', '時間'],
-  },
-  required: ['reference', 'status'],
-};
+/** Where a file has several, the day that it left counts before the day planned. */
+const shipDate = ['出荷日時', '出荷日', '発送日', '仮引受確定作業年月日', '出荷予定日', '発送予定日'];
+const labelHeadings = { shipDate, status: [], carrier: [], date: [], time: [] };
 
 const b2Cloud: ImportFormat = {
   labelsOf: 'yamato',
@@ -51,11 +18,10 @@ const b2Cloud: ImportFormat = {
     ...labelHeadings,
     reference: ['お客様管理番号'],
     trackingNo: ['伝票番号'],
-    date: ['出荷予定日'],
   },
   required: ['reference', 'trackingNo'],
   headerless: {
-    positions: { reference: 0, trackingNo: 3, date: 4 },
+    positions: { reference: 0, trackingNo: 3, shipDate: 4 },
     // 送り状種類 and クール区分 are codes of one character, and 出荷予定日 follows the number.
     isRow: ([, kind = '', cool = '', , date = '']) =>
       /^\w$/.test(kind.normalize('NFKC').trim()) &&
@@ -70,7 +36,6 @@ const eHiden: ImportFormat = {
     ...labelHeadings,
     reference: ['お客様管理番号', 'お客様管理ナンバー'],
     trackingNo: ['お問い合せ送り状No', 'お問い合わせ送り状No', 'お問合せ送り状No'],
-    date: ['出荷日', '出荷日時'],
   },
   required: ['reference', 'trackingNo'],
 };
@@ -81,9 +46,28 @@ const yuPri: ImportFormat = {
     ...labelHeadings,
     reference: ['お客様側管理番号'],
     trackingNo: ['お問い合わせ番号', 'お問い合せ番号'],
-    date: ['発送日', '仮引受確定作業年月日', '発送予定日'],
   },
   required: ['reference', 'trackingNo'],
 };
 
-export const importFormats = [b2Cloud, eHiden, yuPri, template] as const;
+const labelFormats = [b2Cloud, eHiden, yuPri];
+const onLabels = (column: ImportColumn): string[] => labelFormats.flatMap(({ headings }) => headings[column]);
+
+/** A status sheet is often a label file with columns added, so it takes their headings too. */
+const template: ImportFormat = {
+  headings: {
+    reference: ['reference', 'receiptNo', 'receipt number', '受付番号', '管理番号', ...onLabels('reference')],
+    status: ['status', '配送状況', 'ステータス', '配送ステータス', '配達状況'],
+    carrier: ['carrier', '配送業者', '配送会社', '運送会社'],
+    trackingNo: [
+      ...['carrierTrackingNo', 'trackingNo', 'tracking number', '追跡番号', '送り状番号'],
+      ...onLabels('trackingNo'),
+    ],
+    shipDate,
+    date: ['occurredAt', 'date', '日時', '発生日時', '更新日時', '配達日時', '日付', '配達日'],
+    time: ['time', '時刻', '時間'],
+  },
+  required: ['reference', 'status'],
+};
+
+export const importFormats = [...labelFormats, template];

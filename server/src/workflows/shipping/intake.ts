@@ -53,22 +53,25 @@ export const isAhead = (
 ): boolean => occurredAt.getTime() > now.getTime() + (dayOnly ? 0 : CLOCK_SKEW_MS);
 
 function parcelMeant(
-  record: ShipmentRecord,
+  { parcels, receiptNo }: ShipmentRecord,
   named: EventReport['parcel'],
   trackingHash: string | null,
 ): ParcelRecord | Problem {
   const name = String(named ?? '').toLowerCase();
-  const exact = record.parcels.find(({ id, number, reference }) =>
+  const exact = parcels.find(({ id, number, reference }) =>
     [id, String(number), reference.toLowerCase()].includes(name),
   );
-  if (exact) return exact;
-  if (name && name !== record.receiptNo.toLowerCase()) return unknownParcel({ field: 'parcel' });
+  if (name && name !== receiptNo.toLowerCase()) return exact ?? unknownParcel({ field: 'parcel' });
 
+  // The bare receipt number is also a first parcel's reference, and suppliers go on using it for its re-send.
   const [only, ...others] =
-    record.parcels.length > 1
-      ? record.parcels.filter((parcel) => trackingHash && parcel.trackingHash === trackingHash)
-      : record.parcels;
-  return only && others.length === 0 ? only : parcelNeeded({ field: 'parcel' });
+    parcels.length > 1
+      ? parcels.filter(({ events }) =>
+          events.some((event) => trackingHash && !event.retracted && event.trackingHash === trackingHash),
+        )
+      : parcels;
+  if (only && others.length === 0) return only;
+  return exact && !(trackingHash && exact.endedAs === 'replaced') ? exact : parcelNeeded({ field: 'parcel' });
 }
 
 function isKnown(parcel: ParcelRecord, facts: Report, now: Date): boolean {

@@ -162,6 +162,13 @@ export const deskMessages = {
     body: { ja: '発送前にお届け先をご確認ください。', en: 'Please check the address before it ships.' },
     tone: 'good',
   },
+  resendCalledOff: {
+    title: { ja: '返礼品の再送を取りやめました', en: 'Your gift will not be sent again after all' },
+    body: {
+      ja: '最初の荷物のお届けを確認しました。問題がある場合は、寄付の詳細からご連絡ください。',
+      en: 'The first parcel has been delivered. If something is wrong, report it from the donation.',
+    },
+  },
   notResent: {
     title: { ja: '返送された返礼品は再送できません', en: 'Your returned gift will not be sent again' },
     body: {

@@ -52,7 +52,10 @@ export function eventNotices(
       });
       notices.push(noticeOf(record, parcel, key, message));
     } else {
-      const message = overtakenEventMessage(event.status, event.occurredAt, journey.status);
+      // The timeline has the truer date of a label that the carrier took early.
+      const shipped = journey.entries.find(({ status }) => status === 'shipped');
+      const { occurredAt } = event.status === 'shipped' && shipped ? shipped : event;
+      const message = overtakenEventMessage(event.status, occurredAt, journey.status);
       notices.unshift({ ...noticeOf(record, parcel, key, message), push: false });
     }
   }

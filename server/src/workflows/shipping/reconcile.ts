@@ -9,7 +9,12 @@ import { followDeliveries } from '../../subjects/reviews/visibility';
 import { raiseAttention, settleAttention, type NewAttentionItem } from '../../subjects/shipments/attention';
 import { standingEvents, type ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { hasShipped, journeyOf } from '../../subjects/shipments/rules/journey';
-import { awaitsCancellation, donationStateOf } from '../../subjects/shipments/rules/parcelState';
+import { labelsConflict } from '../../subjects/shipments/rules/labels';
+import {
+  awaitsCancellation,
+  donationStateOf,
+  unshippedResendOf,
+} from '../../subjects/shipments/rules/parcelState';
 import { attentionItems, parcels, type ParcelRow } from '../../subjects/shipments/tables';
 import { isAhead } from './intake';
 import { deskMessages } from './messages';
@@ -38,6 +43,22 @@ function reminderTime(holdUntil: string | null, parcel: ParcelRecord, now: Date)
   return morning > now ? morning : null;
 }
 
+/** What an operator should look at, now that the parcel has these new events and this status. */
+function* mattersRaised(
+  { record, parcel }: ParcelInRecord,
+  status: ParcelStatus,
+  newIds: ReadonlySet<string>,
+  now: Date,
+): Generator<AttentionKind> {
+  const earlier = parcel.events.filter(({ id }) => !newIds.has(id));
+  if (labelsConflict(parcel.events, now) && !labelsConflict(earlier, now)) yield 'two_labels';
+  if (status === parcel.status) return;
+  const kind = attentionFor[status];
+  if (kind && !parcel.endedAs) yield kind;
+  // It may have come damaged, or the carrier may mean its return to the sender, so a person decides.
+  if (status === 'delivered' && unshippedResendOf(parcel, record.parcels)) yield 'arrived_before_resend';
+}
+
 function refold(
   { record, parcel }: ParcelInRecord,
   newIds: ReadonlySet<string>,
@@ -54,12 +75,9 @@ function refold(
   const fresh = standing.filter((event) => !earlier.includes(event));
   out.notices.push(...eventNotices(record, parcel, journey, { fresh, earlier }));
 
-  if (journey.status !== parcel.status) {
-    const kind = attentionFor[journey.status];
-    if (attentionFor[parcel.status]) out.recovered.push(parcel.id);
-    if (kind && !parcel.endedAs)
-      out.raised.push({ kind, userId: record.userId, donationId: record.id, parcelId: parcel.id });
-  }
+  if (journey.status !== parcel.status && attentionFor[parcel.status]) out.recovered.push(parcel.id);
+  for (const kind of mattersRaised({ record, parcel }, journey.status, newIds, now))
+    out.raised.push({ kind, userId: record.userId, donationId: record.id, parcelId: parcel.id });
 
   const derived = {
     id: parcel.id,

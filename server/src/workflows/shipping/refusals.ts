@@ -60,6 +60,11 @@ export const cannotResend = problem(409, 'cannot_resend', {
   en: 'Only a parcel that has shipped, and has not been replaced, can be sent again.',
 });
 
+export const resendHasLeft = problem(409, 'resend_shipped', {
+  ja: '再送の荷物はすでに発送されています。この件は完了にしてください。',
+  en: 'The replacement has already shipped. Close this item instead.',
+});
+
 export const alreadySettled = problem(409, 'already_settled', {
   ja: 'この件はすでに対応済みです。',
   en: 'This has already been settled.',

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Tx } from '../../platform/database';
+import { updateMany } from '../../platform/database/bulk';
 import type { Services } from '../../platform/services';
 import { notify } from '../../subjects/notifications/notify';
 import { settleAttention } from '../../subjects/shipments/attention';
+import type { ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { resendDueDates } from '../../subjects/shipments/rules/dueDates';
-import { canResend, isUnshipped, isWithSupplier } from '../../subjects/shipments/rules/parcelState';
+import { canResend } from '../../subjects/shipments/rules/parcelState';
 import { addParcels, type PlannedParcel } from '../../subjects/shipments/schedule';
 import { attentionItems, parcels } from '../../subjects/shipments/tables';
 import { deskMessages } from './messages';
@@ -58,24 +60,19 @@ export async function resend(
   return replacement;
 }
 
-/**
- * Calls off the replacement of a locked parcel that was not returned after all, unless a supplier
- * has it already. The caller then reconciles the parcel, which stores that it is expected again.
- */
-export async function withdrawResend(
+/** Calls off the unshipped replacement of a locked parcel, which then counts again. */
+export async function callOffResend(
   services: Services,
   tx: Tx,
-  { record, parcel }: ParcelInRecord,
+  parcel: ParcelRecord,
+  replacement: ParcelRecord,
 ): Promise<void> {
-  const replacement = record.parcels.find(
-    ({ round, number, endedAs }) =>
-      round === parcel.round && number > parcel.number && endedAs !== 'cancelled',
-  );
-  if (!replacement || !isUnshipped(replacement) || isWithSupplier(replacement)) return;
-  await tx
-    .update(parcels)
-    .set({ endedAs: 'cancelled', updatedAt: services.clock.now() })
-    .where(eq(parcels.id, replacement.id));
+  const updatedAt = services.clock.now();
   replacement.endedAs = 'cancelled';
   parcel.endedAs = null;
+  await updateMany(
+    tx,
+    parcels,
+    [parcel, replacement].map(({ id, endedAs }) => ({ id, endedAs, updatedAt })),
+  );
 }

@@ -7,14 +7,15 @@ import { notify } from '../../subjects/notifications/notify';
 import { settleAttention } from '../../subjects/shipments/attention';
 import type { ParcelRecord } from '../../subjects/shipments/parcelRecords';
 import { isFinal } from '../../subjects/shipments/rules/journey';
+import { unshippedResendOf } from '../../subjects/shipments/rules/parcelState';
 import { attentionItems, parcels, type AttentionRow, type ParcelRow } from '../../subjects/shipments/tables';
 import { cancelDonation } from '../donating/cancelDonation';
 import { deskMessages, type Message } from './messages';
 import { noticeOf } from './notices';
 import { declineCancellations, moveDonations } from './reconcile';
 import { lockRecords, type ShipmentRecord } from './records';
-import { alreadySettled, tooLateToCancel, wrongSettlement } from './refusals';
-import { resend } from './resend';
+import { alreadySettled, resendHasLeft, tooLateToCancel, wrongSettlement } from './refusals';
+import { callOffResend, resend } from './resend';
 
 /** What settling an item does to its parcel, and what the donor hears. */
 function effectOf(
@@ -80,6 +81,15 @@ export async function settleItem(
   if (!parcel) return;
   if (settlement === 'resend') {
     await resend(services, tx, { record, parcel });
+    return;
+  }
+  if (settlement === 'call_off') {
+    const replacement = unshippedResendOf(parcel, record.parcels);
+    if (!replacement) throw resendHasLeft();
+    await callOffResend(services, tx, parcel, replacement);
+    await notify(services, tx, [
+      noticeOf(record, parcel, `settled:${item.id}`, deskMessages.resendCalledOff),
+    ]);
     return;
   }
   const effect = effectOf(item, settlement, parcel);

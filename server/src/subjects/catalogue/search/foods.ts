@@ -92,6 +92,9 @@ const seafood: Food[] = [
   ['whitebait', 'しらす'],
   ['dried fish', '干物 ひもの'],
   ['sashimi', '刺身 刺し身 さしみ'],
+  ['fillet', '切り身 切身 きりみ'],
+  ['kabayaki', '蒲焼き 蒲焼 かば焼き かば焼 かばやき'],
+  ['tataki', 'たたき 叩き'],
   ['nori, seaweed', '海苔 のり?'],
   ['kelp, kombu', '昆布 こんぶ'],
 ];
@@ -174,11 +177,24 @@ const other: Food[] = [
   ['toilet paper', 'トイレットペーパー'],
   ['knife, knives', '包丁 ほうちょう'],
   ['hot spring, onsen', '温泉 おんせん'],
-  ['subscription, monthly', '定期便 ていきびん'],
-  ['imperfect', '訳あり 訳有り わけあり'],
 ];
 
-export const foods: Record<Category, readonly Food[]> = { rice, meat, seafood, fruit, other };
+/** How a gift is offered. These are words of their own even when typed against another, as in お米定期便. */
+export const offers: readonly Food[] = [
+  ['subscription, monthly', '定期便 ていきびん'],
+  ['imperfect', '訳あり 訳有り わけあり'],
+  ['set', 'セット'],
+  ['assortment', '詰め合わせ 詰合わせ 詰め合せ 詰合せ つめあわせ'],
+  ['tasting', '食べ比べ 食べくらべ たべくらべ'],
+];
+
+export const foods: Record<Category, readonly Food[]> = {
+  rice,
+  meat,
+  seafood,
+  fruit,
+  other: [...other, ...offers],
+};
 
 /** A keyword that is one of these asks for the whole category, whatever the titles say. */
 export const categoryWords: Record<Category, string> = {

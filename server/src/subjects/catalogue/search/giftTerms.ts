@@ -1,6 +1,7 @@
 import type { Category } from '@hometown-tax/contract';
 import type { Place } from '../places';
 import { fold, singulars } from './fold';
+import { quantitiesIn } from './quantities';
 import {
   foodSenses,
   foodSpellings,
@@ -69,6 +70,7 @@ export function termsOfGift(gift: { title: string; category: Category }, place: 
     tagFor.municipality(place.code),
     ...readingsOf(place).map(tagFor.reading),
     ...foodTagsOf(title, gift.category),
+    ...quantitiesIn(title).map(({ quantity }) => tagFor.quantity(quantity)),
     ...readingsIn(title).map(tagFor.reading),
   ]);
   return { words: `${title} ${fold(place.prefecture + place.name)}`, tags: [...tags].slice(0, MAX_TAGS) };

@@ -1,10 +1,12 @@
 import { fold, singulars } from './fold';
+import { quantitiesIn } from './quantities';
 import {
   categoryOfWord,
   foodSenses,
   foodSpellings,
   lookalikeWords,
   municipalityReadings,
+  offerWords,
   placeNames,
   prefectureOfReading,
   tagFor,
@@ -19,10 +21,12 @@ const isUnambiguous = (spelling: string): boolean =>
   foodSenses.get(spelling)?.every(({ onlyIn }) => onlyIn === undefined) ?? false;
 
 const findParts = wordFinder([
-  ...[...foodSpellings].filter((spelling) => spelling.length > 1 && isUnambiguous(spelling)),
+  ...[...foodSpellings].filter((spelling) => isUnambiguous(spelling) || /^\p{sc=Han}$/u.test(spelling)),
   ...placeNames,
   ...lookalikeWords,
 ]);
+
+const offerWord = new RegExp(`(?:(?<![ぁ-ん])の)?(${offerWords.join('|')})(?:の(?![ぁ-ん]))?`, 'g');
 
 const isFoodName = (words: string[]): boolean =>
   foodSenses.has(words.join(' ')) ||
@@ -36,6 +40,8 @@ function foodOrCategory(word: string): Demand | undefined {
 }
 
 function knownWord(word: string): Demand | undefined {
+  const [amount] = quantitiesIn(word);
+  if (amount?.written === word) return tagFor.quantity(amount.quantity);
   return (
     foodOrCategory(word) ??
     prefectureOfReading.get(word) ??
@@ -59,7 +65,8 @@ function compound(word: string): Demand[] {
   let position = 0;
   let afterPlace = false;
   for (const part of findParts(word)) {
-    if (part.start < position) continue;
+    // One kanji is a food where it starts a word (鮭切り身), and seldom further in (水蛸).
+    if (part.start < position || (part.word.length === 1 && part.start > position && !afterPlace)) continue;
     demands.push(...partOfCompound(word.slice(position, part.start), afterPlace));
     demands.push(foodOrCategory(part.word) ?? part.word);
     position = part.end;
@@ -73,6 +80,7 @@ function compound(word: string): Demand[] {
 export function demandsOf(keywords: string): Demand[] {
   const words = fold(keywords)
     .replace(/(?<=[^\p{ASCII}×])(?=\d+(?:\.\d+)?(?:kg|g|きろ))/gu, ' ')
+    .replace(offerWord, ' $1 ')
     .split(' ')
     .filter(Boolean);
   const demands: Demand[] = [];

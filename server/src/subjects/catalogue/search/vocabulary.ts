@@ -1,7 +1,7 @@
 import { categories, type Category, type Prefecture } from '@hometown-tax/contract';
 import { bareReading, municipalityPlaces, prefecturePlaces, type Place } from '../places';
 import { fold } from './fold';
-import { categoryWords, foods, lookalikes } from './foods';
+import { categoryWords, foods, lookalikes, offers } from './foods';
 import { hashOf } from './hash';
 
 /** A tag is one exact fact about a gift. Filters and known words both become tags. */
@@ -11,6 +11,7 @@ export const tagFor = {
   prefecture: (prefecture: Prefecture): number => hashOf(`prefecture ${prefecture}`),
   municipality: (code: string): number => hashOf(`municipality ${code}`),
   reading: (reading: string): number => hashOf(`reading ${reading}`),
+  quantity: (quantity: string): number => hashOf(`quantity ${quantity}`),
   foods: (ids: string[]): number => hashOf(`food ${ids.join(' or ')}`),
 };
 
@@ -66,10 +67,10 @@ export const prefectureOfReading = new Map(
   ),
 );
 
-/** A municipality's name counts without its suffix when that is long enough not to be a common word. */
+/** A municipality's name counts without its suffix too, unless that is kana or one character. */
 export const placeNames = new Set([
   ...municipalityPlaces
-    .flatMap(({ name }) => (/^\p{sc=Han}{4,}$/u.test(name) ? [name, name.slice(0, -1)] : [name]))
+    .flatMap(({ name }) => (/^\p{sc=Han}.*\p{sc=Han}{2}$/u.test(name) ? [name, name.slice(0, -1)] : [name]))
     .map(fold),
   ...prefecturePlaces.map(({ name }) => fold(name)),
   ...prefectureOfReading.values(),
@@ -78,6 +79,7 @@ export const placeNames = new Set([
 export const municipalityReadings = new Set(municipalityPlaces.flatMap(readingsOf));
 
 export const foodSpellings: ReadonlySet<string> = japaneseSpellings;
+export const offerWords = offers.flatMap(([, spellings]) => spellings.split(' ').map(fold));
 export const lookalikeWords: ReadonlySet<string> = new Set(lookalikes.map(fold));
 
 /** Changes whenever the word lists do, which is when stored tags go stale. */

@@ -63,7 +63,12 @@ interface Placed<Event> {
   at: Date;
 }
 
-/** An event with a date and no time goes after that day's timed events of earlier steps. */
+const timeOf = ({ occurredAt }: EventFacts): number => occurredAt.getTime();
+
+/**
+ * An event with a date and no time goes after that day's timed events of earlier steps.
+ * A label's date is only a plan, so it goes no later than the carrier's first news.
+ */
 function placeInDay<Event extends EventFacts>(event: Event, all: readonly Event[]): Placed<Event> {
   if (!event.dayOnly) return { event, at: event.occurredAt };
   const day = japanDay(event.occurredAt);
@@ -71,10 +76,8 @@ function placeInDay<Event extends EventFacts>(event: Event, all: readonly Event[
     (other) =>
       !other.dayOnly && rankOf(other.status) < rankOf(event.status) && japanDay(other.occurredAt) === day,
   );
-  return {
-    event,
-    at: new Date(Math.max(...[event, ...before].map(({ occurredAt }) => occurredAt.getTime()))),
-  };
+  const after = event.status === 'shipped' ? all.filter(({ status }) => phases[status] > phases.shipped) : [];
+  return { event, at: new Date(Math.min(Math.max(...[event, ...before].map(timeOf)), ...after.map(timeOf))) };
 }
 
 /** A total order on what events say, so that the order of arrival leaves no trace. */

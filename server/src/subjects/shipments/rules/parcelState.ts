@@ -21,6 +21,18 @@ export const canReport = (parcel: ParcelState & { dueTo: string }, now: Date): b
 export const canResend = ({ status, endedAs }: ParcelState): boolean =>
   hasShipped(status) && (endedAs === null || endedAs === 'not_resent');
 
+/** The re-send of a replaced parcel, while it has not left. */
+export function unshippedResendOf<Parcel extends ParcelState & { round: number; number: number }>(
+  parcel: Parcel,
+  all: readonly Parcel[],
+): Parcel | undefined {
+  const resend = all.find(
+    ({ round, number, endedAs }) =>
+      round === parcel.round && number > parcel.number && endedAs !== 'cancelled',
+  );
+  return resend && isUnshipped(resend) ? resend : undefined;
+}
+
 /**
  * A paid donation is shipped from its first parcel, and delivered once each round has had one arrive.
  * A round that was returned and is not sent again does not hold up the others.
