@@ -6,10 +6,11 @@ import {
   logIn,
   setDeductionTask,
 } from '@hometown-tax/contract';
+import { button } from '../auth/helpers';
 import { address, donateForSlowGift } from '../privacy/helpers';
 import { clientOf, expect, expectAccessible, test } from '../support';
 
-const pressOn = (page) => (name) => page.getByRole('button', { name, exact: true }).click();
+const pressOn = (page) => (name) => button(page, name).click();
 
 test('a guest can switch language and read how data is handled', async ({ openApp }) => {
   const page = await openApp({ path: 'account' });

@@ -87,6 +87,7 @@ test.describe('announcements', () => {
     const desk = await openConsole({ path: 'announcements' });
     const page = await openApp({ donor });
     await listening(page);
+    await holdOverlays(page);
 
     await button(desk, 'Announce to everyone').click();
     await field(desk, 'Title').fill('<b>Year-end</b> deliveries');

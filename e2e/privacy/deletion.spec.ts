@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { operatorGetDonation, requestDeletion, setDemoClock } from '@hometown-tax/contract';
+import { button, signInWith } from '../auth/helpers';
 import { expect, expectAccessible, test } from '../support';
-import { donateForSlowGift, signIn, undoLinkOf } from './helpers';
+import { donateForSlowGift, undoLinkOf } from './helpers';
 
 test.use({ ownServer: { DEMO_CATALOGUE: 'off' } });
 
@@ -13,7 +14,7 @@ test('a donor downloads their data, settles a slow gift, asks for deletion and u
 }) => {
   const donation = await donateForSlowGift(donor, operator, '新米コシヒカリ 10kg');
   const page = await openApp({ donor, path: 'account' });
-  const press = (name) => page.getByRole('button', { name, exact: true }).click();
+  const press = (name) => button(page, name).click();
   await press('Request data deletion');
   await expect(page.getByText('3 deduction steps are still open')).toBeVisible();
   await expectAccessible(page);
@@ -57,7 +58,7 @@ test('a donor downloads their data, settles a slow gift, asks for deletion and u
   await expect(mail.getByText('Your account will not be deleted')).toBeVisible();
   expect([...urls, mail.url()].join()).not.toContain(link.split('=')[1]);
   await mail.getByRole('button', { name: 'Sign in' }).click();
-  await signIn(mail, donor);
+  await signInWith(mail, donor);
   await mail.getByRole('tab', { name: 'Account' }).click();
   await expect(mail.getByText(donor.email)).toBeVisible();
 });
@@ -70,7 +71,7 @@ test('someone without the app reads the terms on the web page, signs in and asks
   await expect(page.getByText('Kept, with no link to you')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Sign in to continue' }).click();
-  await signIn(page, donor);
+  await signInWith(page, donor);
   await expect(page.getByLabel('Email')).toHaveCount(0);
   await page.getByLabel('Password', { exact: true }).fill(donor.password);
   await page.getByRole('button', { name: 'Delete my account' }).click();
@@ -78,7 +79,7 @@ test('someone without the app reads the terms on the web page, signs in and asks
   await expect(page.getByText('Your account will be deleted')).toBeVisible();
 
   await page.goto('/app/sign-in');
-  await signIn(page, donor);
+  await signInWith(page, donor);
   await expect(page.getByText('This account is being deleted.')).toBeVisible();
 });
 

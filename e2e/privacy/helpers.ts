@@ -1,12 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import {
-  createAddress,
-  createDonation,
-  createGift,
-  payDonation,
-  setDonorIdentity,
-} from '@hometown-tax/contract';
+import { createGift } from '@hometown-tax/contract';
+import { give, readyToDonate } from '../deduction/helpers';
 import { expect } from '../support';
 
 export const address = {
@@ -31,13 +26,7 @@ export async function donateForSlowGift(donor, operator, title) {
       window: { kind: 'days', minDays: 50, maxDays: 60 },
     },
   });
-  await donor.call(setDonorIdentity, { body: { name: address.recipientName, address } });
-  const { id: addressId } = await donor.call(createAddress, { body: address });
-  const params = await donor.call(createDonation, {
-    body: { giftId: gift.id, quantity: 1, addressId, oneStopRequested: true },
-  });
-  const card = { number: '4242424242424242', expMonth: 12, expYear: 2099, cvc: '123', name: 'HANAKO YAMADA' };
-  return donor.call(payDonation, { params, body: { card } });
+  return give(await readyToDonate(donor), gift);
 }
 
 /** The undo link in the donor's mail, below `/app/`. */
@@ -49,10 +38,4 @@ export async function undoLinkOf(server, donor) {
   };
   await expect(link).toPass();
   return link();
-}
-
-export async function signIn(page, { email, password }) {
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }

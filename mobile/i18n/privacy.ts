@@ -49,7 +49,7 @@ export const privacy = translations({
         '会員情報、お届け先、寄付と配送の履歴、シミュレーションと控除の記録、他サイトでの寄付、レビュー、お気に入り、ポイント、お知らせ',
       kept: '匿名で残るもの',
       keptDetail:
-        '自治体が受領証明書を確認できるよう、寄付の受付番号・自治体・返礼品・金額・日付・状態だけを、お客様と結びつかない形で残します。手続き中の返金は、完了まで続けます。',
+        '自治体が受領証明書を確認できるよう、寄付の受付番号・自治体・返礼品・数量・金額・日付・状態だけを、お客様と結びつかない形で残します。手続き中の返金は、完了まで続けます。',
     },
     before: {
       title: '削除の前に',
@@ -144,7 +144,7 @@ export const privacy = translations({
         'Your profile, addresses, donation and delivery history, simulations, deduction records, donations made elsewhere, reviews, favourites, points and notifications.',
       kept: 'Kept, with no link to you',
       keptDetail:
-        'Each donation’s receipt number, municipality, gift, amount, date and state, so that municipalities can account for tax receipts. A refund in progress is still completed.',
+        'Each donation’s receipt number, municipality, gift, quantity, amount, date and state, so that municipalities can account for tax receipts. A refund in progress is still completed.',
     },
     before: {
       title: 'Before you go',

@@ -1,6 +1,7 @@
 import {
   formatJapanDate,
   formatJapanDateTime,
+  formatNumber,
   formatYen,
   prefectureLabel,
   type Prefecture,
@@ -22,8 +23,8 @@ export function useFormats(): Formats {
   const language = useLanguage();
   return {
     yen: (amount) => formatYen(amount, language),
-    number: (value) => value.toLocaleString(language),
-    capped: (count, cap) => `${count.toLocaleString(language)}${count < cap ? '' : '+'}`,
+    number: formatNumber,
+    capped: (count, cap) => `${formatNumber(count)}${count < cap ? '' : '+'}`,
     date: (instant) => formatJapanDate(instant, language),
     dateTime: (instant) => formatJapanDateTime(instant, language),
     prefecture: (name) => prefectureLabel(name, language),

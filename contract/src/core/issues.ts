@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Language, Wording } from './language';
+import { formatNumber } from './money';
 
 /** A check with its own sentence: `z.string().check(rule(isOdd, { ja, en }))`. */
 export function rule<T>(holds: (value: T) => boolean, wording: Wording, field?: string): z.core.$ZodCheck<T> {
@@ -11,7 +12,7 @@ const formatExamples: Partial<Record<string, string>> = {
   date: '2027-01-06',
   datetime: '2027-01-06T14:20:00+09:00',
 };
-const grouped = (bound: number | bigint): string => bound.toLocaleString('en-US');
+const grouped = (bound: number | bigint): string => formatNumber(Number(bound));
 
 function tooSmall(origin: string, minimum: number | bigint): Wording {
   const bound = grouped(minimum);

@@ -5,7 +5,7 @@ import { importReport } from './importReport';
 
 export const MAX_GIFT_IMPORT_ROWS = 50_000;
 
-export const managedGift = gift.extend({ sku: z.string().nullable(), pictures: z.array(pictureId) });
+const managedGift = gift.extend({ sku: z.string().nullable(), pictures: z.array(pictureId) });
 export type ManagedGift = z.output<typeof managedGift>;
 
 export const listManagedGifts = endpoint({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { municipality, municipalityCode } from '../catalogue';
 import { endpoint, flag, line, listOf, pageQuery, paragraph, prefecture, rule } from '../core';
 
-export const managedMunicipality = municipality.extend({
+const managedMunicipality = municipality.extend({
   suspended: z.boolean(),
   /** Where a one-stop application must arrive, by post or online. */
   oneStopAddress: z.string().nullable(),

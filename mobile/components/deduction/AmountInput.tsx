@@ -1,10 +1,9 @@
-import { readTypedYen } from '@hometown-tax/contract';
+import { formatNumber, readTypedYen } from '@hometown-tax/contract';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Input, Text } from '@/components/common';
 import { useFormat } from '@/i18n';
-import { withCommas } from '@/store/deduction/typedInputs';
 
 type AmountInputProps = ComponentProps<typeof Input> & {
   value: string;
@@ -16,7 +15,7 @@ export function AmountInput({ value, onChangeText, hint, ...input }: AmountInput
   const { t } = useTranslation('deduction');
   const { yen } = useFormat();
   const amount = readTypedYen(value);
-  const reading = amount !== null && withCommas(amount) !== value ? `= ${yen(amount)}` : undefined;
+  const reading = amount !== null && formatNumber(amount) !== value ? `= ${yen(amount)}` : undefined;
   const tenThousandKey = /^\d{1,4}(\.\d+)?$/.test(value) && (
     <Pressable
       role="button"

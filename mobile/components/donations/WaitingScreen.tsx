@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ErrorState, Screen } from '@/components/common';
 import { FormSkeleton } from '@/components/skeletons';
+import type { Read } from '@/store/api';
 
 interface WaitingScreenProps {
   title: string;
-  queries: { error?: unknown; isFetching: boolean; refetch: () => unknown }[];
+  queries: Read<unknown>[];
 }
 
 /** Stands in for a form until every reply that it needs has come. */

@@ -1,21 +1,14 @@
 import type { Donation } from '@hometown-tax/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { donationTags, invalidateTags } from '@/store/api';
+import { donationTags, invalidateTags, type Read } from '@/store/api';
 import { donationQuery, OUTCOME_POLL_MS } from '@/store/donations';
 import { useAppDispatch } from '@/store/hooks';
 
 const DEADLINE_POLL_MS = 10_000;
 
-interface DonationQuery {
-  currentData?: Donation;
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-}
-
 /** A donation, asked for again while the server may change it by itself: an outcome, an expiry or a refund. */
-export function useDonation(id: string): DonationQuery {
+export function useDonation(id: string): Read<Donation> {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const [intervalMs, setIntervalMs] = useState(0);

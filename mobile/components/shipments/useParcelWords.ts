@@ -7,6 +7,7 @@ import {
 } from '@hometown-tax/contract';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n';
+import { useServerNow } from '@/store/serverTime';
 
 interface ParcelWords {
   status: string;
@@ -19,12 +20,14 @@ interface ParcelWords {
 export function useParcelWords(parcel: ParcelSummary & { shipsOn?: string | null }): ParcelWords {
   const { t } = useTranslation('shipments');
   const { language } = useFormat();
+  const today = japanDay(useServerNow());
   const { round, rounds, statusAt, holdUntil, shipsOn, endedAs } = parcel;
   const statusName = parcelStatusNames[parcel.status][language];
   const dayOf = (day: string): string => formatDeliveryDay(day, language);
 
   function when(): string {
-    if (holdUntil) return t('parcel.holdShort', { day: dayOf(holdUntil) });
+    if (holdUntil)
+      return t(holdUntil < today ? 'parcel.holdPassedTitle' : 'parcel.holdShort', { day: dayOf(holdUntil) });
     if (shipsOn) return t('parcel.shipsOn', { day: dayOf(shipsOn) });
     if (endedAs === 'cancelled') return '';
     if (statusAt && parcel.status !== 'preparing')

@@ -6,9 +6,8 @@ import {
   setDeductionTask,
 } from '@hometown-tax/contract';
 import { useMemo } from 'react';
-import { defineMutation, defineQuery } from '../api';
+import { defineMutation, defineQuery, type Read } from '../api';
 import { defineWantedValues } from '../offline';
-import type { Read } from './read';
 
 const checklistQuery = defineQuery(listDeductionTasks, { tags: ['Deduction'], offline: true });
 const taskUpdate = defineMutation(setDeductionTask, { invalidates: ['Deduction', 'Dashboard'] });

@@ -1,8 +1,7 @@
 import { type Dashboard, getDashboard, japanYear, previewPaymentWarnings } from '@hometown-tax/contract';
-import { defineQuery, skipToken } from '../api';
+import { defineQuery, skipToken, type Read } from '../api';
 import { useServerNow } from '../serverTime';
 import { useSignedIn } from '../session';
-import type { Read } from './read';
 
 const dashboardQuery = defineQuery(getDashboard, { tags: ['Dashboard'], offline: true });
 

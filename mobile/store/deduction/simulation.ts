@@ -1,12 +1,10 @@
 import { runSimulation, type Simulation, type SimulationInputs } from '@hometown-tax/contract';
-import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { useLanguage } from '@/i18n';
-import { defineQuery, skipToken } from '../api';
+import { defineQuery, skipToken, type Read } from '../api';
 import { useSignedIn } from '../session';
 import { drafts } from './drafts';
 import { planQuery } from './plans';
-import type { Read } from './read';
 import { asTyped, readInputs, type Reading, type TypedInputs } from './typedInputs';
 
 const TYPING_PAUSE_MS = 250;
@@ -73,9 +71,8 @@ export function useEstimate(typed: TypedInputs, fiscalYear: number): Estimate {
   const language = useLanguage();
   const [paused, setPaused] = useState(typed);
   useEffect(() => {
-    const settle = debounce(setPaused, TYPING_PAUSE_MS);
-    settle(typed);
-    return () => settle.cancel();
+    const pause = setTimeout(() => setPaused(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(pause);
   }, [typed]);
 
   const { inputs, errors } = useMemo(() => readInputs(paused, language), [paused, language]);

@@ -1,4 +1,10 @@
-import { type Language, simulationInputs, type SimulationInputs, wordedIn } from '@hometown-tax/contract';
+import {
+  formatNumber,
+  type Language,
+  simulationInputs,
+  type SimulationInputs,
+  wordedIn,
+} from '@hometown-tax/contract';
 
 export const householdCounts = ['depUnder16', 'dep16_18', 'dep19_22', 'depOther'] as const;
 export const detailCounts = ['dep70Plus', 'depParentAtHome'] as const;
@@ -34,13 +40,11 @@ export function readInputs(typed: TypedInputs, language: Language): Reading {
   return { inputs: data, errors: Object.fromEntries(issues.map(({ path, message }) => [path[0], message])) };
 }
 
-export const withCommas = (amount: number): string => amount.toLocaleString('en-US');
-
 /** Social insurance of 0 is an answer, unlike the other amounts, whose 0 is a blank. */
 export const asTyped = (inputs: SimulationInputs): TypedInputs => ({
   ...Object.fromEntries([...householdCounts, ...detailCounts].map((name) => [name, inputs[name]])),
-  ...Object.fromEntries(detailAmounts.map((name) => [name, inputs[name] ? withCommas(inputs[name]) : ''])),
+  ...Object.fromEntries(detailAmounts.map((name) => [name, inputs[name] ? formatNumber(inputs[name]) : ''])),
   spouse: inputs.spouse,
-  salary: withCommas(inputs.salary),
-  socialInsurance: inputs.socialInsurance === null ? '' : withCommas(inputs.socialInsurance),
+  salary: formatNumber(inputs.salary),
+  socialInsurance: inputs.socialInsurance === null ? '' : formatNumber(inputs.socialInsurance),
 });

@@ -10,10 +10,11 @@ import {
 import iconv from 'iconv-lite';
 import { expect, it } from 'vitest';
 import { processorOf } from '../../src/subjects/payments/processor';
+import { askToLeave } from '../privacy/leaving';
 import { createGift } from '../support/catalogue';
 import { CARDS, donate, donateAndPay } from '../support/donations';
 import { useServer } from '../support/server';
-import { addEvent } from '../support/shipments';
+import { addEvent, deliver } from '../support/shipments';
 import { about, chargesOf, minutes } from './helpers';
 
 const server = useServer();
@@ -109,4 +110,13 @@ it('refuses a receipt number that holds a control character', async () => {
   expect(
     await server.operator.refusal(operatorListDonations, { query: { receiptNo: 'F1\0' } }),
   ).toMatchObject({ status: 400, field: 'receiptNo' });
+});
+
+it("does not take an erased donor's charge for a lost one", async () => {
+  const donor = await server.donor();
+  const paid = await donateAndPay(donor, await createGift(server));
+  const [attempt] = await server.query('select id from payment_attempts where donation_id = $1', [paid.id]);
+  await deliver(server, paid);
+  await server.setClock((await askToLeave(donor)).eraseBy);
+  expect((await server.operator.refusal(refundLostCharge, about(attempt))).code).toBe('charge_not_lost');
 });

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { RowsSkeleton } from '@/components/skeletons';
-import type { Cached } from '@/store/api';
+import type { Read } from '@/store/api';
 import { ErrorState } from '../feedback/EmptyState';
 import { CachedAt } from '../feedback/Offline';
 import { StaleNotice } from './StaleNotice';
 
 interface QueryViewProps<Data> {
   /** The result of a `useQuery`. */
-  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: Read<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
@@ -24,7 +24,7 @@ export function QueryView<Data extends object>({
   return (
     <>
       <StaleNotice error={error} onRetry={refetch} />
-      <CachedAt time={(currentData as Cached<Data>).cachedAt} />
+      <CachedAt time={currentData.cachedAt} />
       {children(currentData)}
     </>
   );

@@ -1,4 +1,10 @@
-import { japanDay, japanYear, type OutsideDonation, outsideDonationFields } from '@hometown-tax/contract';
+import {
+  formatNumber,
+  japanDay,
+  japanYear,
+  outsideDonationFields,
+  type OutsideDonation,
+} from '@hometown-tax/contract';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
@@ -24,7 +30,6 @@ import {
   outsideDonationsQuery,
   outsideDonationUpdate,
 } from '@/store/deduction/outsideDonations';
-import { withCommas } from '@/store/deduction/typedInputs';
 import { useAppDispatch } from '@/store/hooks';
 import { useServerNow } from '@/store/serverTime';
 import { AmountInput } from '../AmountInput';
@@ -42,7 +47,7 @@ function Editor({ year, saved }: { year: number; saved?: OutsideDonation }): Rea
   const [removing, setRemoving] = useState(false);
   const form = useSchemaForm(outsideDonationFields, {
     municipalityCode: saved?.municipalityCode,
-    amount: saved ? withCommas(saved.amount) : '',
+    amount: saved ? formatNumber(saved.amount) : '',
     donatedOn: saved?.donatedOn ?? (year < japanYear(now) ? `${year}-12-31` : japanDay(now)),
     note: saved?.note ?? '',
   });

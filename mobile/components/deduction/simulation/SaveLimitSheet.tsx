@@ -1,8 +1,9 @@
 import {
+  formatNumber,
   savedLimit as savedLimitSchema,
+  wordedIn,
   type Simulation,
   type SimulationInputs,
-  wordedIn,
 } from '@hometown-tax/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,6 @@ import { showToast } from '@/services/toast';
 import { toApiError } from '@/store/api';
 import { drafts } from '@/store/deduction/drafts';
 import { planUpdate } from '@/store/deduction/plans';
-import { withCommas } from '@/store/deduction/typedInputs';
 import { AmountInput } from '../AmountInput';
 import { ChoiceCard } from '../ChoiceCard';
 
@@ -39,7 +39,7 @@ export function SaveLimitSheet({ figures, inputs, savedLimit, onClose }: SaveLim
     .slice(0, figures.limit === figures.statutoryLimit ? 1 : 2);
 
   const [choice, setChoice] = useState<number | 'own'>(0);
-  const [own, setOwn] = useState(savedLimit === null ? '' : withCommas(savedLimit));
+  const [own, setOwn] = useState(savedLimit === null ? '' : formatNumber(savedLimit));
   const [ownError, setOwnError] = useState<string>();
   const [gaveElsewhere, setGaveElsewhere] = useState(false);
 

@@ -13,7 +13,7 @@ import { handle, type Route } from '../../platform/http';
 import { wholeList } from '../../platform/paging';
 import { found } from '../../platform/problems';
 import { lockDonor } from '../accounts/donors';
-import { daysUntil, deadlineOf, hasPassed } from './calendar';
+import { carriesLastYear, daysUntil, deadlineOf, hasPassed } from './calendar';
 import { readClaims, recipientsOf } from './claims';
 import { donationIdValue, type KeyedDonor, readLedger, standingIn, stateIn, userIdValue } from './ledger';
 import { findPlan, inputsOf, savePlan } from './plans';
@@ -26,17 +26,22 @@ function yearsStillClaimable(now: Date): number[] {
   return hasPassed(deadlineOf(year - 1, 'tax_return'), now) ? [year] : [year - 1, year];
 }
 
-/** The open tasks of the years that can still be claimed, oldest year first. */
-async function openTasksByYear(db: Db, userId: string, now: Date): Promise<{ year: number; open: number }[]> {
+async function openTasksIn(
+  db: Db,
+  userId: string,
+  years: number[],
+): Promise<{ year: number; open: number }[]> {
   const counts = [];
-  for (const year of yearsStillClaimable(now)) {
+  for (const year of years)
     counts.push({ year, open: standingIn(await readLedger(db, userId, year)).openTasks });
-  }
   return counts;
 }
 
+/** As Home counts them. */
 export async function openTaskCount(db: Db, userId: string, now: Date): Promise<number> {
-  return (await openTasksByYear(db, userId, now)).reduce((sum, { open }) => sum + open, 0);
+  const year = japanYear(now);
+  const counts = await openTasksIn(db, userId, carriesLastYear(now) ? [year - 1, year] : [year]);
+  return counts.reduce((sum, { open }) => sum + open, 0);
 }
 
 async function readChecklist(
@@ -98,7 +103,9 @@ async function setTask(
 export const taskRoutes: Route[] = [
   handle(listDeductionTasks, async ({ services: { db, clock }, donor, query }) => {
     const now = clock.now();
-    const year = query.year ?? (await openTasksByYear(db, donor.id, now)).find(({ open }) => open > 0)?.year;
+    const year =
+      query.year ??
+      (await openTasksIn(db, donor.id, yearsStillClaimable(now))).find(({ open }) => open > 0)?.year;
     return readChecklist(db, donor, year ?? japanYear(now), now);
   }),
 

@@ -3,6 +3,7 @@ import {
   id,
   isPaid,
   listUnmatchedCharges,
+  MINUTE_MS,
   PAGE_SIZE,
   refundLostCharge,
   startOfJapanDay,
@@ -85,8 +86,15 @@ export const unmatchedChargeRoutes = [
   }),
 
   handle(refundLostCharge, async ({ services, params }) => {
-    const charge = await (await processorOf(services)).lookUp(params.id);
+    const processor = await processorOf(services);
+    const charge = await processor.lookUp(params.id);
     if (charge?.status !== 'paid') throw notLost();
+    // Only a listing gives the receipt number, by which an erased donor's charge is known to be in order.
+    const period = { from: charge.chargedAt, until: new Date(charge.chargedAt.getTime() + MINUTE_MS) };
+    const listed: ListedCharge[] = [];
+    for await (const other of processor.listCharges(period)) if (other.id === params.id) listed.push(other);
+    if ((await mismatchesAmong(services.db, listed)).length === 0) throw notLost();
+
     await services.transaction(async (tx) => {
       const adopted = await tx
         .insert(paymentAttempts)

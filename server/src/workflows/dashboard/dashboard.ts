@@ -1,9 +1,10 @@
-import { type Dashboard, getDashboard, japanDay, japanYear, unpaidStates } from '@hometown-tax/contract';
+import { type Dashboard, getDashboard, japanYear, unpaidStates } from '@hometown-tax/contract';
 import { sql } from 'drizzle-orm';
 import { onlyRow, rawStatement } from '../../platform/database';
 import { handle } from '../../platform/http';
-import { daysUntil, deadlineOf } from '../../subjects/deduction/calendar';
+import { carriesLastYear, daysUntil, deadlineOf } from '../../subjects/deduction/calendar';
 import { type LedgerRow, ledgersOf, standingIn, stateIn, userIdValue } from '../../subjects/deduction/ledger';
+import { reviewIsAwaited } from '../../subjects/reviews/awaited';
 import { giftIsAwaited } from '../../subjects/shipments/awaited';
 import { municipalityCards } from './municipalityCards';
 
@@ -15,18 +16,13 @@ const selectOverviews = rawStatement<Overview>(sql`
     select json_build_object(
       'pay', count(*) filter (where ${stateIn(unpaidStates)}),
       'awaitingGift', count(*) filter (where ${giftIsAwaited}),
-      'review', count(*) filter (
-        where state = 'delivered' and (select id from reviews where donation_id = donations.id) is null))
+      'review', count(*) filter (where ${reviewIsAwaited}))
     from donations where user_id = ${userIdValue}
   ) as todos
   from (values (${sql.placeholder('year')}::smallint), (${sql.placeholder('lastYear')}::smallint)) as asked (year),
     lateral (${ledgersOf(sql`select ${userIdValue}`, sql`asked.year`)}) ledger
   where asked.year is not null
   order by asked.year desc`);
-
-/** From January to March, last year's open tasks stay beside the new year's. */
-const showsLastYear = (year: number, now: Date): boolean =>
-  year === japanYear(now) && japanDay(now) <= `${year}-03-31`;
 
 function leftOver(ledger: LedgerRow, year: number, now: Date): Dashboard['lastYear'] {
   const { openTasks, route } = standingIn(ledger);
@@ -41,7 +37,7 @@ export const dashboardRoute = handle(getDashboard, async ({ services, donor, que
   const overviews = await selectOverviews(services.db, {
     userId: donor.id,
     year,
-    lastYear: showsLastYear(year, now) ? year - 1 : null,
+    lastYear: year === currentYear && carriesLastYear(now) ? year - 1 : null,
   });
   const ledger = onlyRow(overviews);
   const lastYear = overviews[1] ? leftOver(overviews[1], year - 1, now) : null;

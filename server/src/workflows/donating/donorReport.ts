@@ -1,5 +1,5 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import { addDays, exportDonorReport, japanDay, startOfJapanDay } from '@hometown-tax/contract';
+import { addDays, exportDonorReport, formatNumber, japanDay, startOfJapanDay } from '@hometown-tax/contract';
 import { and, eq, gte, lt, ne } from 'drizzle-orm';
 import { notInShiftJis, writeCsv } from '../../platform/csv';
 import { handle } from '../../platform/http';
@@ -30,8 +30,8 @@ const header = [
 ];
 
 const tooManyRows = problem(422, 'report_too_large', {
-  ja: `この期間の寄付は${MAX_ROWS.toLocaleString('en')}件を超えています。期間を分けて出力してください。`,
-  en: `This period has over ${MAX_ROWS.toLocaleString('en')} donations. Export it in shorter periods.`,
+  ja: `この期間の寄付は${formatNumber(MAX_ROWS)}件を超えています。期間を分けて出力してください。`,
+  en: `This period has over ${formatNumber(MAX_ROWS)} donations. Export it in shorter periods.`,
 });
 
 const lostInShiftJis = (receiptNo: unknown): Problem =>

@@ -6,12 +6,13 @@ import {
   listDonations,
   payDonation,
 } from '@hometown-tax/contract';
-import { eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { eq, isNotNull, type SQL } from 'drizzle-orm';
 import { handle } from '../../platform/http';
 import { municipalities } from '../../subjects/catalogue/tables';
 import { donations } from '../../subjects/donations/tables';
 import { isOverdue } from '../../subjects/donations/timeLimit';
 import { requestKeyOf } from '../../subjects/payments/idempotency';
+import { reviewIsAwaited } from '../../subjects/reviews/awaited';
 import { cancelOrRefuse } from './cancelDonation';
 import { applyForDonation } from './createDonation';
 import { expireDonation } from './deadlines';
@@ -22,7 +23,7 @@ import { resolveAttempt } from './settleAttempt';
 
 const filters: Record<DonationFilter, SQL> = {
   pay: isNotNull(donations.payBy),
-  review: sql`${donations.state} = 'delivered' and not exists (select from reviews where donation_id = donations.id)`,
+  review: reviewIsAwaited,
 };
 
 export const donorRoutes = [

@@ -48,13 +48,13 @@ export const lastLetter: Record<Language, Letter> = {
   ja: letter(
     'アカウントの削除が完了しました',
     `お客様のデータを消去しました。バックアップからも${BACKUP_RETENTION_DAYS}日以内に消去されます。`,
-    '寄付の記録（受付番号・自治体・返礼品・金額・日付・状態）のみ、お客様と結びつかない形で保管します。手続き中の返金がある場合は、完了まで続けます。',
+    '寄付の記録（受付番号・自治体・返礼品・数量・金額・日付・状態）のみ、お客様と結びつかない形で保管します。手続き中の返金がある場合は、完了まで続けます。',
     '当サービスからのメールはこれが最後です。ご利用ありがとうございました。',
   ),
   en: letter(
     'Your account has been deleted',
     `We have erased your data. It leaves our backups within ${BACKUP_RETENTION_DAYS} days.`,
-    'Of each donation we keep only the receipt number, municipality, gift, amount, date and state, with no link to you. A refund in progress will still be completed.',
+    'Of each donation we keep only the receipt number, municipality, gift, quantity, amount, date and state, with no link to you. A refund in progress will still be completed.',
     'This is our last mail to you. Thank you for giving.',
   ),
 };

@@ -1,4 +1,5 @@
 import {
+  formatNumber,
   formatYen,
   giftColumnNames,
   type GiftColumn,
@@ -58,7 +59,7 @@ export class ReportWriter {
       placeName(fields.municipalityCode, language),
       fields.title,
       formatYen(fields.donationAmount, language),
-      plan.stock?.toLocaleString('en-US') ?? words.unlimited[language],
+      typeof plan.stock === 'number' ? formatNumber(plan.stock) : words.unlimited[language],
     ];
     report.preview.push({ row, cells });
   }

@@ -1,4 +1,4 @@
-import type { Cached } from '../api';
+import type { Cached } from '@/services/replyCache';
 
 /** What a screen needs of a query's result. */
 export interface Read<Data> {
