@@ -17,7 +17,7 @@ test('acceptance 11: in airplane mode Search shows the cached ranking under the 
   const page = await openApp({ donor, path: 'search' });
   await installed(page);
 
-  // Replies are saved in the background, and only showing one offline tells that it is done.
+  // The app gives up on a device database that takes over ten seconds, as a busy machine's can.
   await expect(async () => {
     await page.context().setOffline(false);
     await page.goto('/app/search');
@@ -28,6 +28,9 @@ test('acceptance 11: in airplane mode Search shows the cached ranking under the 
 
     await page.context().setOffline(true);
     await expect(banner(page)).toBeVisible();
+    // Replies are saved in the background, in turn with reads, so this read shows that they are all in.
+    await page.getByRole('searchbox').fill('never searched');
+    await expect(page.getByText('This search needs a connection. Here is the saved ranking.')).toBeVisible();
     // After a reload nothing is in memory, so what shows has come from SQLite.
     await page.reload();
     await expect(banner(page)).toBeVisible();

@@ -13,10 +13,15 @@ const BRACKETED = /\([^)]*\)/g;
 const EXCEPTION = /除[くき]|以外|休[業みむ止]|不可|できません|except|closed/i;
 /** 「10月以降」 names no end, and a season of October alone would make a November donor wait a year. */
 const OPEN_ENDED = /以降|から|より|順次|[~〜]\s*$|from/i;
-const DEADLINE = /まで|迄|\b(?:by|until)\b/i;
+const DEADLINE = /月(?:\d+日|末日?|[上中下]旬)?(?:頃|ごろ)?(?:まで|迄)|\b(?:by|until) \d/i;
 const OPEN_SEASON_MONTHS = 6;
 /** As in 「12月31日までのお申込みで2月発送」, where only February is about shipping. */
-const ORDER_DEADLINE = /[^、。※()]*までの[おご]?(?:申し?込|入金|寄[付附]|決済)/g;
+const ORDER = '[おご]?(?:申し?込み?|入金|寄[付附]|決済|受付)';
+const ORDER_DEADLINE = new RegExp(
+  `[^、。※() ]*まで[のに]${ORDER}|${ORDER}(?:は|期[限間]:?)[^、。※()]*?まで`,
+  'g',
+);
+const CROP_YEAR = /(20\d\d)年度?産/;
 const KANJI_COUNT = /(十?)([一二三四五六七八九]?)(?=年|週|[かカヵケヶ箇]?月)/g;
 
 /** Spells spans of time in digits, and in units that `SPAN` knows. */
@@ -25,12 +30,16 @@ const withPlainSpans = (text: string): string =>
     .replace(KANJI_COUNT, (count, ten: string, one: string) =>
       count ? String(ten.length * 10 + (one ? '一二三四五六七八九'.indexOf(one) + 1 : 0)) : '',
     )
+    .replace(/最[短大長]|約/g, '')
     .replace(/半年/g, '6ヶ月')
     .replace(
       /(?<!\d)([12]) ?(?:年(?=以内|程度|ほど|前後|後)|years?)/g,
       (_, years: string) => `${Number(years) * 12}ヶ月`,
     )
-    .replace(/(\d+)[かカヵケヶ箇]月半/g, (_, months: string) => `${Number(months) * 30 + 15}日`);
+    .replace(
+      /(\d+)(?:[かカヵケヶ箇]月半|\.5[かカヵケヶ箇]月)/g,
+      (_, months: string) => `${Number(months) * 30 + 15}日`,
+    );
 
 const monthOf = (year: string | undefined, month: string | number): string =>
   `${year ? `${year}年` : ''}${month}月`;
@@ -65,7 +74,8 @@ function seasonNamedIn(text: string): ShippingWindow | undefined {
   const [fromMonth, toMonth] = last ? [first.month, last.month] : seasonAround(first.month, text);
   const dated = named.find(({ year }) => year);
   const season = { kind: 'season', fromMonth, toMonth } as const;
-  return dated ? { ...season, fromYear: dated.year - (dated.month < fromMonth ? 1 : 0) } : season;
+  const fromYear = dated ? dated.year - (dated.month < fromMonth ? 1 : 0) : Number(CROP_YEAR.exec(text)?.[1]);
+  return fromYear ? { ...season, fromYear } : season;
 }
 
 function daysIn(unit: string): number {

@@ -37,6 +37,12 @@ export async function passwordMatches(
   return matches;
 }
 
+/** For an owner who has proved themselves by mail, after guessing at the password they had forgotten. */
+export async function forgetWrongPasswords(limiter: Limiter, account: string, ip: string): Promise<void> {
+  await limiter.forget(perAccountAndAddress, `${account} ${ip}`);
+  await limiter.forget(perAccount, account);
+}
+
 export const wrongCredentials = problem(401, 'wrong_credentials', {
   ja: 'メールアドレスまたはパスワードが正しくありません。',
   en: 'The email or password is not right.',

@@ -18,6 +18,7 @@ export interface Limiter {
   consume(limit: RateLimit, key: string): Promise<void>;
   /** Takes back an attempt that turned out to be honest. */
   refund(limit: RateLimit, key: string): Promise<void>;
+  forget(limit: RateLimit, key: string): Promise<void>;
 }
 
 export const tooManyAttempts = problem(429, 'rate_limited', {
@@ -25,7 +26,8 @@ export const tooManyAttempts = problem(429, 'rate_limited', {
   en: 'Too many attempts. Please wait a while and try again.',
 });
 
-export const noLimits: Limiter = { consume: () => Promise.resolve(), refund: () => Promise.resolve() };
+const nothing = (): Promise<void> => Promise.resolve();
+export const noLimits: Limiter = { consume: nothing, refund: nothing, forget: nothing };
 
 export function createLimiter(db: Db, vault: Vault): Limiter {
   const counters = new Map<RateLimit, RateLimiterPostgres>();
@@ -57,6 +59,9 @@ export function createLimiter(db: Db, vault: Vault): Limiter {
     },
     async refund(limit, key) {
       await counterOf(limit).reward(hashed(key));
+    },
+    async forget(limit, key) {
+      await counterOf(limit).delete(hashed(key));
     },
   };
 }

@@ -47,6 +47,15 @@ test('a mailed link sets a new password once, and signs every device out', async
   expect((await server.guest.refusal(resetPassword, { body })).code).toBe('reset_link_invalid');
 });
 
+test('a donor who guessed until they were stopped can sign in once they have reset', async () => {
+  const donor = await server.signUp();
+  for (let guess = 0; guess < 10; guess++) await signInStatus(donor.email, `guess-${guess}`);
+  expect(await signInStatus(donor.email, donor.password)).toBe(429);
+  const body = { token: await mailedToken(donor), newPassword: 'a-new-password' };
+  await server.guest.call(resetPassword, { body });
+  expect(await signInStatus(donor.email, body.newPassword)).toBe(200);
+});
+
 test('a common password is refused wherever one is chosen, and the link stays good', async () => {
   const donor = await server.signUp();
   const token = await mailedToken(donor);

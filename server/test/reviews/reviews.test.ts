@@ -10,6 +10,7 @@ import {
   moderateReview,
   retractShipmentEvent,
   updateAccount,
+  updateGift,
   updateReview,
 } from '@hometown-tax/contract';
 import { describe, expect, it } from 'vitest';
@@ -37,6 +38,18 @@ async function ratingOf(gift) {
 }
 
 describe('writing', () => {
+  it('goes through while an operator edits the gift', async () => {
+    const [donor, gift] = [await server.donor(), await createGift(server)];
+    for (let round = 0; round < 8; round++) {
+      const donation = await deliver(server, await donateAndPay(donor, gift));
+      await Promise.all([
+        donor.call(createReview, { body: { donationId: donation.id, stars: 4, text: TEXT } }),
+        server.operator.call(updateGift, { params: { id: gift.id }, body: { description: `${round}` } }),
+      ]);
+    }
+    expect(await ratingOf(gift)).toEqual([4, 8]);
+  });
+
   it("is open once, for the donor's own delivered donation", async () => {
     const [donor, other, gift] = [await server.donor(), await server.donor(), await createGift(server)];
     const donation = await donateAndPay(donor, gift);

@@ -51,6 +51,9 @@ test("a re-send's news under the bare receipt number goes by its tracking number
     { message: expect.stringMatching(/several parcels/) },
   ]);
 
+  const unnumbered = `reference,status\n${donation.receiptNo},returned\n${donation.receiptNo},delivered`;
+  expect(await importCsv(server, unnumbered)).toMatchObject({ applied: 0, skipped: 1, errors: [{ row: 3 }] });
+
   await addEvent(server, donation, 'shipped', { parcel: 2, carrierTrackingNo: trackingNo(2) });
   await importCsv(server, missed);
   expect((await read()).parcels).toMatchObject([

@@ -49,7 +49,7 @@ describe('due dates', () => {
     ['30日以内', { kind: 'days', minDays: 1, maxDays: 30 }],
     ['2027年9月上旬～10月下旬', { kind: 'season', fromMonth: 9, toMonth: 10, fromYear: 2027 }],
     ['令和１０年６月発送', { kind: 'season', fromMonth: 6, toMonth: 6, fromYear: 2028 }],
-    ['令和8年産 1月〜2月', { kind: 'season', fromMonth: 1, toMonth: 2 }],
+    ['令和8年産 1月〜2月', { kind: 'season', fromMonth: 1, toMonth: 2, fromYear: 2026 }],
     ['December to February 2029', { kind: 'season', fromMonth: 12, toMonth: 2, fromYear: 2028 }],
     ['1-2 months', { kind: 'days', minDays: 30, maxDays: 60 }],
     ['December to February', { kind: 'season', fromMonth: 12, toMonth: 2 }],
@@ -69,6 +69,9 @@ describe('due dates', () => {
     ['1月・3月・5月', { kind: 'season', fromMonth: 1, toMonth: 5 }],
     ['2028年3月末まで', { kind: 'season', fromMonth: 10, toMonth: 3, fromYear: 2027 }],
     ['12月31日までのお申込みで2月発送', { kind: 'season', fromMonth: 2, toMonth: 2 }],
+    ['7月発送 申込は6月末まで', { kind: 'season', fromMonth: 7, toMonth: 7 }],
+    ['9月中旬から在庫がなくなるまで', { kind: 'season', fromMonth: 9, toMonth: 2 }],
+    ['最短3日〜最大1.5ヶ月', { kind: 'days', minDays: 3, maxDays: 45 }],
     ['順次発送', { kind: 'days', minDays: 7, maxDays: 60 }],
   ])('the text %s is read as a window', (text, window) => {
     expect(shippingWindowFromText(text)).toEqual(window);

@@ -3,12 +3,12 @@ import { and, eq, gt } from 'drizzle-orm';
 import { refuseCommonPassword } from '../../platform/commonPasswords';
 import type { Tx } from '../../platform/database';
 import { handle, type Route } from '../../platform/http';
-import { hashPassword } from '../../platform/passwords';
-import { problem } from '../../platform/problems';
+import { forgetWrongPasswords, hashPassword } from '../../platform/passwords';
+import { found, problem } from '../../platform/problems';
 import type { RateLimit } from '../../platform/rateLimits';
 import { tokenHash } from '../../platform/vault';
 import { confirmPassword } from './credentials';
-import { findUserByEmail, lockDonor } from './donors';
+import { findUser, findUserByEmail, lockDonor, openUser } from './donors';
 import { mailResetLink } from './resetMail';
 import { endSessionsOf } from './sessions';
 import { passwordResets, users } from './tables';
@@ -65,14 +65,16 @@ export const passwordRoutes: Route[] = [
       eq(passwordResets.tokenHash, tokenHash(body.token)),
       gt(passwordResets.expiresAt, new Date()),
     );
-    await services.transaction(async (tx) => {
+    const user = await services.transaction(async (tx) => {
       const [reset] = await tx.select().from(passwordResets).where(live);
       if (reset) await lockDonor(tx, reset.userId);
       // Spent under the donor's lock, so that one link sets one password.
       const [spent] = await tx.delete(passwordResets).where(live).returning();
       if (!spent) throw linkSpent({ field: 'token' });
       await replacePassword(tx, spent.userId, passwordHash);
+      return found(await findUser(tx, spent.userId));
     });
+    await forgetWrongPasswords(services.limiter, openUser(services, user).email, request.ip);
     return {};
   }),
 ];

@@ -62,13 +62,9 @@ export async function saveGifts(
 ): Promise<GiftRow[]> {
   if (entries.length === 0) return [];
   const ids = entries.flatMap(({ id }) => id ?? []);
-  // Locked, so that writing a whole row back cannot undo a donation's change of stock.
-  const stored = await tx
-    .select()
-    .from(gifts)
-    .where(inArray(gifts.id, ids))
-    .orderBy(gifts.id)
-    .for('no key update');
+  // Locked, so that writing a whole row back cannot undo a donation's change of stock. That write sets `sku`,
+  // a key, so a weaker lock would have to grow, and would deadlock with a review that refers to the gift.
+  const stored = await tx.select().from(gifts).where(inArray(gifts.id, ids)).orderBy(gifts.id).for('update');
   const codes = new Set(entries.flatMap(({ municipalityCode }) => municipalityCode ?? []));
   // Locked, so that a suspension cannot miss these gifts.
   const places = await tx

@@ -4,7 +4,7 @@ import type { TableFormat } from '../../platform/csv';
 export type ImportColumn = 'reference' | 'status' | 'carrier' | 'trackingNo' | 'shipDate' | 'date' | 'time';
 
 export interface ImportFormat extends TableFormat<ImportColumn> {
-  /** The carrier whose label software writes it. Its rows mean "shipped". */
+  /** The carrier whose label software writes it. Without a status column, its rows mean "shipped". */
   labelsOf?: Carrier;
 }
 
@@ -70,4 +70,10 @@ const template: ImportFormat = {
   required: ['reference', 'status'],
 };
 
-export const importFormats = [...labelFormats, template];
+const withStatuses = ({ labelsOf, headings: { reference, trackingNo } }: ImportFormat): ImportFormat => ({
+  labelsOf,
+  headings: { ...template.headings, reference, trackingNo },
+  required: ['reference', 'trackingNo', 'shipDate', 'status'],
+});
+
+export const importFormats = [...labelFormats, ...labelFormats.map(withStatuses), template];

@@ -55,7 +55,9 @@ export function readRow(
   const meaning = statusNamed(word);
   if (!meaning) return refuse(word ? rowFaults.unknownStatus(word) : rowFaults.noStatus);
 
-  const carrier = cells.carrier ? carrierNamed(cells.carrier) : (format.labelsOf ?? fallbackCarrier ?? null);
+  // A status sheet may borrow a label program's headings, so there the operator's choice comes first.
+  const assumed = cells.status === undefined ? format.labelsOf : (fallbackCarrier ?? format.labelsOf);
+  const carrier = cells.carrier ? carrierNamed(cells.carrier) : (assumed ?? null);
   if (carrier === undefined) return refuse(rowFaults.unknownCarrier(cells.carrier ?? ''));
 
   const carrierTrackingNo = bareTrackingNo(cells.trackingNo ?? '');
@@ -65,8 +67,8 @@ export function readRow(
   if (numberFault) return refuse(numberFault);
 
   // The day of shipping says nothing of when a later step happened.
-  const day = meaning.status === 'shipped' && !cells.date ? cells.shipDate : cells.date;
-  const written = `${day ?? ''} ${cells.time ?? ''}`.trim();
+  const written =
+    (meaning.status === 'shipped' && cells.shipDate) || `${cells.date ?? ''} ${cells.time ?? ''}`.trim();
   const time = written ? timeCell.safeParse(written, wordedIn[language]) : undefined;
   if (time?.error) return { row, message: time.error.issues.map(({ message }) => message).join(' ') };
 

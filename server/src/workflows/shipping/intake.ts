@@ -55,8 +55,10 @@ export const isAhead = (
 function parcelMeant(
   { parcels, receiptNo }: ShipmentRecord,
   named: EventReport['parcel'],
-  trackingHash: string | null,
+  facts: Report,
+  now: Date,
 ): ParcelRecord | Problem {
+  const { trackingHash } = facts;
   const name = String(named ?? '').toLowerCase();
   const exact = parcels.find(({ id, number, reference }) =>
     [id, String(number), reference.toLowerCase()].includes(name),
@@ -71,7 +73,8 @@ function parcelMeant(
         )
       : parcels;
   if (only && others.length === 0) return only;
-  return exact && !(trackingHash && exact.endedAs === 'replaced') ? exact : parcelNeeded({ field: 'parcel' });
+  const isPlain = exact && (exact.endedAs !== 'replaced' || isKnown(exact, facts, now));
+  return isPlain ? exact : parcelNeeded({ field: 'parcel' });
 }
 
 function isKnown(parcel: ParcelRecord, facts: Report, now: Date): boolean {
@@ -120,7 +123,7 @@ export function takeReport(
 
   const trackingHash = trackingNo && trackingHashOf(services, trackingNo);
   const facts = { status, source, occurredAt, dayOnly, carrierWord, carrier, trackingHash };
-  const parcel = parcelMeant(record, report.parcel, trackingHash);
+  const parcel = parcelMeant(record, report.parcel, facts, now);
   if (!(parcel instanceof Problem) && isKnown(parcel, facts, now)) return 'duplicate';
   if (!isPaid(record.state)) {
     intake.strays.push(

@@ -8,7 +8,7 @@ import { notify, type Notice } from '../../subjects/notifications/notify';
 import { followDeliveries } from '../../subjects/reviews/visibility';
 import { raiseAttention, settleAttention, type NewAttentionItem } from '../../subjects/shipments/attention';
 import { standingEvents, type ParcelRecord } from '../../subjects/shipments/parcelRecords';
-import { hasShipped, journeyOf } from '../../subjects/shipments/rules/journey';
+import { hasShipped, isCarrierNews, journeyOf } from '../../subjects/shipments/rules/journey';
 import { labelsConflict } from '../../subjects/shipments/rules/labels';
 import {
   awaitsCancellation,
@@ -43,6 +43,16 @@ function reminderTime(holdUntil: string | null, parcel: ParcelRecord, now: Date)
   return morning > now ? morning : null;
 }
 
+/** When the first event dated ahead is due. A label stops waiting for its date once the carrier has the parcel. */
+function nextEventTime({ events }: ParcelRecord, now: Date): Date | null {
+  const live = events.filter(({ retracted }) => !retracted);
+  const hasLeft = live.some(({ status }) => isCarrierNews(status));
+  const times = live
+    .filter((event) => isAhead(event, now) && !(event.dayOnly && hasLeft))
+    .map(({ occurredAt }) => occurredAt.getTime());
+  return times.length > 0 ? new Date(Math.min(...times)) : null;
+}
+
 /** What an operator should look at, now that the parcel has these new events and this status. */
 function* mattersRaised(
   { record, parcel }: ParcelInRecord,
@@ -66,10 +76,7 @@ function refold(
   out: Consequences,
 ): void {
   const earlier = standingEvents(parcel).filter(({ id }) => !newIds.has(id));
-  const aheadTimes = parcel.events
-    .filter((event) => !event.retracted && isAhead(event, now))
-    .map(({ occurredAt }) => occurredAt.getTime());
-  const nextEventAt = aheadTimes.length > 0 ? new Date(Math.min(...aheadTimes)) : null;
+  const nextEventAt = nextEventTime(parcel, now);
   const standing = standingEvents({ events: parcel.events, nextEventAt });
   const journey = journeyOf(standing, parcel.temperature);
   const fresh = standing.filter((event) => !earlier.includes(event));

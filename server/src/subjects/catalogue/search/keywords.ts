@@ -1,5 +1,5 @@
 import { fold, singulars } from './fold';
-import { quantitiesIn } from './quantities';
+import { quantitiesIn, withQuantitiesApart } from './quantities';
 import {
   categoryOfWord,
   foodSenses,
@@ -52,11 +52,17 @@ function knownWord(word: string): Demand | undefined {
   );
 }
 
-/** Beside a food, 米 is part of a name (米焼酎); after a place it is the category (新潟県産米). */
-function partOfCompound(part: string, afterPlace: boolean): Demand[] {
+/**
+ * The text between known parts. A category's name is the category after a place (新潟県産米) or before one of
+ * its own foods (お肉切り落とし). Beside another food it is part of a name (米焼酎).
+ */
+function partOfCompound(part: string, afterPlace: boolean, nextWord = ''): Demand[] {
   const word = afterPlace ? part.replace(/^産?の?/, '') : part.replace(/^の(?![ぁ-ん])|(?<![ぁ-ん])の$/g, '');
   if (word === '') return [];
-  return [(afterPlace || isUnambiguous(word) ? foodOrCategory(word) : undefined) ?? word];
+  const namesNextKind = foodSenses
+    .get(nextWord)
+    ?.some(({ category }) => category === categoryOfWord.get(word));
+  return [(afterPlace || namesNextKind || isUnambiguous(word) ? foodOrCategory(word) : undefined) ?? word];
 }
 
 /** Japanese is often typed without spaces: 北海道産帆立貝柱 asks for 北海道, scallop and 貝柱. */
@@ -67,7 +73,7 @@ function compound(word: string): Demand[] {
   for (const part of findParts(word)) {
     // One kanji is a food where it starts a word (鮭切り身), and seldom further in (水蛸).
     if (part.start < position || (part.word.length === 1 && part.start > position && !afterPlace)) continue;
-    demands.push(...partOfCompound(word.slice(position, part.start), afterPlace));
+    demands.push(...partOfCompound(word.slice(position, part.start), afterPlace, part.word));
     demands.push(foodOrCategory(part.word) ?? part.word);
     position = part.end;
     afterPlace = placeNames.has(part.word);
@@ -78,11 +84,7 @@ function compound(word: string): Demand[] {
 
 /** Everything that the typed keywords ask for. A gift must meet all of it. */
 export function demandsOf(keywords: string): Demand[] {
-  const words = fold(keywords)
-    .replace(/(?<=[^\p{ASCII}×])(?=\d+(?:\.\d+)?(?:kg|g|きろ))/gu, ' ')
-    .replace(offerWord, ' $1 ')
-    .split(' ')
-    .filter(Boolean);
+  const words = withQuantitiesApart(fold(keywords)).replace(offerWord, ' $1 ').split(' ').filter(Boolean);
   const demands: Demand[] = [];
   while (words.length > 0) {
     // "sea urchin" and ラ・フランス are one name each.

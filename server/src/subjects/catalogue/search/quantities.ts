@@ -6,3 +6,7 @@ export const quantitiesIn = (text: string): { written: string; quantity: string 
     written,
     quantity: unit === 'kg' ? `${Math.round(Number(count) * 1000)}g` : written,
   }));
+
+/** ビール350ml24本 is three words. A sign between two quantities, as in 500g×2袋, is none. */
+export const withQuantitiesApart = (text: string): string =>
+  text.replace(QUANTITY, ' $& ').replace(/ [×x*+~] /g, ' ');

@@ -17,6 +17,7 @@ export const tagFor = {
 
 interface FoodSense {
   id: string;
+  category: Category;
   /** Set when the spelling means this food in one category only. */
   onlyIn?: Category;
 }
@@ -34,7 +35,7 @@ for (const category of categories) {
     const id = names[0] ?? english;
     parents.set(id, kindOf);
     for (const spelling of [...names, ...spellings.split(' ')]) {
-      const sense = spelling.endsWith('?') ? { id, onlyIn: category } : { id };
+      const sense = spelling.endsWith('?') ? { id, category, onlyIn: category } : { id, category };
       const isEnglish = names.includes(spelling);
       const folded = isEnglish ? foldAndJoin(spelling) : fold(spelling);
       foodSenses.set(folded, [...(foodSenses.get(folded) ?? []), sense]);

@@ -48,6 +48,7 @@ const phases: Record<ParcelStatus, number> = {
 };
 
 export const hasShipped = (status: ParcelStatus): boolean => phases[status] >= phases.shipped;
+export const isCarrierNews = (status: ParcelStatus): boolean => phases[status] > phases.shipped;
 export const isFinal = (status: ParcelStatus): boolean => phases[status] === phases.delivered;
 export const isWithCarrier = (status: ParcelStatus): boolean => hasShipped(status) && !isFinal(status);
 
@@ -76,7 +77,7 @@ function placeInDay<Event extends EventFacts>(event: Event, all: readonly Event[
     (other) =>
       !other.dayOnly && rankOf(other.status) < rankOf(event.status) && japanDay(other.occurredAt) === day,
   );
-  const after = event.status === 'shipped' ? all.filter(({ status }) => phases[status] > phases.shipped) : [];
+  const after = event.status === 'shipped' ? all.filter(({ status }) => isCarrierNews(status)) : [];
   return { event, at: new Date(Math.min(Math.max(...[event, ...before].map(timeOf)), ...after.map(timeOf))) };
 }
 
