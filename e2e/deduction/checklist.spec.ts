@@ -64,7 +64,7 @@ test('offline, the last balance shows with its time, and ticks survive a restart
 
   for (const nth of [0, 1, 2]) await tasks.nth(nth).check();
   await tasks.nth(1).uncheck();
-  await expect(page.getByText(/^3 ticks are kept on this device/)).toBeVisible();
+  await expect(page.getByText(/^3 changes are kept on this device/)).toBeVisible();
 
   await page.goto('/app/');
   await expect(balanceOn(page)).toContainText('¥48,000');

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { updateGift } from '@hometown-tax/contract';
 import { button, field } from '../auth/helpers';
 import { cards } from '../catalogue/helpers';
-import { giftFrom } from '../deduction/helpers';
+import { giftFrom, readyToDonate } from '../deduction/helpers';
 import { expect, expectAccessible, test } from '../support';
 import {
   confirmButton,
   donationsOf,
   expectThanks,
+  leaveUnpaid,
   openDonate,
   payWith,
   reviewWith,
@@ -151,4 +152,54 @@ test("a card entered on the processor's page pays by token", async ({ openApp, d
   await entry.getByRole('button', { name: 'Use this card' }).click();
   await expectThanks(page);
   expect(await statesOf(donor)).toEqual(['paid']);
+});
+
+test('a double tap on Review stops at the review step', async ({ openApp, donor, operator }) => {
+  const { page } = await openDonate({ openApp, donor, operator });
+  await button(page, 'Accepted').click();
+  await button(page, 'Review donation').click({ trial: true });
+  // Timers are held, so that the second tap is as quick on a slow machine as on a fast one.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, 'Review donation').click();
+  const { x, y, width, height } = await confirmButton(page).boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
+  await button(page, 'Change something').click();
+  await expect(button(page, 'Review donation')).toBeVisible();
+  expect(await statesOf(donor)).toEqual([]);
+});
+
+test('a forgotten street number is asked about, and a slip can be put right from the form', async ({
+  openApp,
+  donor,
+  operator,
+}) => {
+  const page = await openApp({ donor, path: `gifts/${(await giftFrom(operator)).id}/donate` });
+  await field(page, 'Recipient name').fill('山田 太郎');
+  await field(page, 'Postal code').fill('1500001');
+  await expect(field(page, 'Town and street number')).toHaveValue('神宮前');
+  await field(page, 'Phone number').fill('09012345678');
+  await reviewWith(page, 'Accepted');
+  await button(page, 'It has none').click();
+  await button(page, 'Change something').click();
+
+  await button(page, 'Edit this address').click();
+  await field(page, 'Town and street number').fill('神宮前1-2');
+  await button(page, 'Save').click();
+  await button(page, 'Open my details').click();
+  await expect(field(page, 'Full name, as registered')).toBeVisible();
+  await field(page, 'Town and street number').fill('神宮前1-2');
+  await button(page, 'Save').click();
+  await button(page, 'Review donation').click();
+  await expect(confirmButton(page)).toBeVisible();
+  await expect(page.getByText('東京都渋谷区神宮前1-2').filter({ visible: true })).toHaveCount(2);
+});
+
+test("a gift held by the donor's own unpaid donation leads to it", async ({ openApp, donor, operator }) => {
+  const gift = await giftFrom(operator);
+  const { receiptNo } = await leaveUnpaid(await readyToDonate(donor), gift);
+  const page = await openApp({ donor, path: `gifts/${gift.id}` });
+  await button(page, 'Pay or cancel it').click();
+  await expect(page.getByText(receiptNo)).toBeVisible();
 });

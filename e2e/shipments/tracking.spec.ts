@@ -48,7 +48,9 @@ test('a donor finds a missed frozen gift in Deliveries, reports a problem, and t
   const donation = await give({ title: 'Scallops', temperature: 'frozen' });
   await report(operator, donation, 'absent', { carrier: 'yamato', carrierTrackingNo: TRACKING_NO });
 
-  const app = await openApp({ donor, path: 'deliveries' });
+  const app = await openApp({ donor });
+  await expect(app.getByRole('alert')).toContainText(/You missed a delivery.*Scallops/);
+  await app.getByRole('button', { name: /Awaiting gift/i }).click();
   const row = app.getByRole('button', { name: /Scallops/ });
   await expect(row).toContainText(/Missed delivery.*Frozen.*Held until/);
   await expect(app.getByRole('tab', { name: /On the way/ })).toContainText('2');

@@ -13,6 +13,7 @@ export const donations = translations({
       each: '1点 {{amount}}',
       stockLeft: '残り{{count}}点',
       newAddress: '新しいお届け先を追加',
+      editAddress: 'この住所を編集',
       donor: '寄付者情報',
       donorHint: '控除を受けるご本人の氏名と、住民票の住所が必要です。受領証明書に記載されます。',
       sameAsDelivery: '氏名・住民票の住所はお届け先と同じ',
@@ -20,6 +21,7 @@ export const donations = translations({
       deduction: '税金の控除',
       oneStop: 'ワンストップ特例申請書の送付を希望する',
       oneStopHint: '確定申告をしない方で、寄付先が年間5自治体以内の場合に利用できます。',
+      oneStopUseless: '今年の控除は確定申告で手続きするため、申請書は不要です。',
       unavailable: 'この返礼品は現在お申し込みいただけません。',
       review: '確認画面へ進む',
     },
@@ -84,6 +86,7 @@ export const donations = translations({
       },
       again: 'もう一度申し込む',
     },
+    unpaid: { notice: 'この返礼品には、お支払い待ちの申し込みがあります。', open: '申し込みを確認する' },
     cancel: {
       action: '寄付をキャンセルする',
       question: 'この寄付をキャンセルしますか？',
@@ -125,6 +128,7 @@ export const donations = translations({
       each: '{{amount}} each',
       stockLeft: '{{count}} left',
       newAddress: 'Add a new address',
+      editAddress: 'Edit this address',
       donor: 'Donor',
       donorHint:
         'The receipt needs the name and registered address (住民票) of the person who claims the deduction.',
@@ -133,6 +137,7 @@ export const donations = translations({
       deduction: 'Tax deduction',
       oneStop: 'Send me the one-stop application form',
       oneStopHint: 'For people who file no tax return and give to at most 5 municipalities a year.',
+      oneStopUseless: 'You claim this year’s deduction with a tax return, so you do not need it.',
       unavailable: 'This gift cannot be ordered at the moment.',
       review: 'Review donation',
     },
@@ -196,6 +201,7 @@ export const donations = translations({
       },
       again: 'Donate again',
     },
+    unpaid: { notice: 'You have an unpaid donation for this gift.', open: 'Pay or cancel it' },
     cancel: {
       action: 'Cancel donation',
       question: 'Cancel this donation?',

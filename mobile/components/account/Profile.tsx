@@ -23,21 +23,21 @@ import { moveNoticesQuery } from '@/store/deduction/checklist';
 import { useAppDispatch } from '@/store/hooks';
 import { accountQuery, accountUpdate } from '@/store/session';
 import { DonorIdentityFields } from './AddressFields';
-import { addressLines, blankIdentity, identityFrom } from './addressValues';
+import { blankIdentity, identityFrom, isSamePlace } from './addressValues';
+import { useStreetNumberCheck } from './useStreetNumberCheck';
 
 /** Someone who has not yet donated can change their display name without giving an address. */
 const schema = z.object({ displayName, donor: donorIdentity.nullable() });
 
 const hasMoved = (before: DonorIdentity | null, after: DonorIdentity | null): boolean =>
-  before !== null &&
-  after !== null &&
-  addressLines(before.address).join() !== addressLines(after.address).join();
+  before !== null && after !== null && !isSamePlace(before.address, after.address);
 
 function ProfileForm({ user, onMustTellOfMove }: { user: User; onMustTellOfMove: () => void }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const addresses = addressesQuery.useQuery(undefined, { skip: user.donor !== null });
+  const checkStreetNumber = useStreetNumberCheck();
   const firstAddress = addresses.currentData?.items[0];
   const form = useSchemaForm(schema, {
     displayName: user.displayName,
@@ -48,7 +48,9 @@ function ProfileForm({ user, onMustTellOfMove }: { user: User; onMustTellOfMove:
   });
   const hasIdentity = useWatch({ control: form.control, name: 'donor', compute: Boolean });
 
-  async function save({ displayName, donor }: z.output<typeof schema>): Promise<void> {
+  async function save({ displayName, donor }: z.output<typeof schema>): Promise<false | void> {
+    if ((!user.donor || hasMoved(user.donor, donor)) && !(await checkStreetNumber(donor?.address)))
+      return false;
     // Asked first, so that a failure cannot leave the move saved and the donor untold.
     const mustTell =
       hasMoved(user.donor, donor) && (await dispatch(moveNoticesQuery.fetch())).items.length > 0;

@@ -24,6 +24,9 @@ export function identityFrom({
   return { name: recipientName, address: { postalCode, prefecture, city, line1, line2: line2 ?? '' } };
 }
 
+export const isSamePlace = (a: PostalAddress, b: PostalAddress): boolean =>
+  addressLines(a).join() === addressLines(b).join();
+
 /** As it goes on a parcel, so it stays in Japanese order in every language. */
 export function addressLines({ postalCode, prefecture, city, line1, line2 }: PostalAddress): string[] {
   const lines = [`〒${postalCode.slice(0, 3)}-${postalCode.slice(3)}`, `${prefecture}${city}${line1}`];

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, OfflineNotice, QueryView, Screen } from '@/components/common';
 import { BalanceAfterDonation } from '@/components/deduction/BalanceAfterDonation';
+import { UnpaidNotice } from '@/components/donations/UnpaidNotice';
 import { FavouriteButton } from '@/components/reviews/FavouriteButton';
 import { GiftReviews } from '@/components/reviews/GiftReviews';
 import { DetailSkeleton } from '@/components/skeletons';
@@ -48,6 +49,7 @@ export function GiftDetail({ route }: ScreenProps<'GiftDetail'>): ReactElement {
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(gift) => (
           <>
+            <UnpaidNotice giftId={gift.id} />
             <GiftGallery images={gift.images} />
             <GiftHeading gift={gift} />
             {gift.availability === 'available' && <BalanceAfterDonation amount={gift.donationAmount} />}

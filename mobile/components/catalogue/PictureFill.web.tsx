@@ -11,6 +11,7 @@ export function PictureFill({ url, fit, previewUrl }: PictureFillProps): ReactEl
       alt=""
       decoding="async"
       onLoad={previewUrl ? ({ currentTarget }) => (currentTarget.style.background = '') : undefined}
+      onError={previewUrl ? undefined : ({ currentTarget }) => (currentTarget.hidden = true)}
       style={{
         position: 'absolute',
         width: '100%',

@@ -10,6 +10,7 @@ export type { Tone } from './content/tones';
 export { Button, IconButton } from './controls/Button';
 export { Checkbox } from './controls/Checkbox';
 export { Chip, Chips } from './controls/Chips';
+export { DoubleTapShield } from './controls/DoubleTapShield';
 export { FieldError } from './controls/FieldFrame';
 export { Input } from './controls/Input';
 export { LanguageSwitch } from './controls/LanguageSwitch';

@@ -1,10 +1,12 @@
 import { isPaid, isUnpaid, municipalityLabel, type Donation } from '@hometown-tax/contract';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { AddressText } from '@/components/account/AddressText';
 import { Button, OfflineNotice, OutcomeDialog, QueryView, Screen, Section } from '@/components/common';
 import { ReviewAction } from '@/components/reviews/ReviewAction';
 import { DeliverySection } from '@/components/shipments/DeliverySection';
+import { HoldAlerts } from '@/components/shipments/HoldAlerts';
 import { CardsSkeleton } from '@/components/skeletons';
 import { useFormat } from '@/i18n';
 import { useAppNavigation, type ScreenProps } from '@/routes/navigation';
@@ -35,9 +37,17 @@ export function DonationDetail({ route, navigation }: ScreenProps<'DonationDetai
   const loaded = query.currentData;
   const payable = loaded && isUnpaid(loaded.state) && loaded.openPayment?.status !== 'unknown';
 
+  // Cancel is at the foot of the page, and the word on the refund at its head.
+  const page = useRef<ScrollView>(null);
+  const isCancelled = loaded?.state === 'cancelled';
+  useEffect(() => {
+    if (isCancelled) page.current?.scrollTo({ y: 0 });
+  }, [isCancelled]);
+
   return (
     <Screen
       title={t('detail.title')}
+      scrollRef={page}
       onRefresh={query.refetch}
       footer={payable && <PayBar donation={loaded} />}
     >
@@ -45,6 +55,7 @@ export function DonationDetail({ route, navigation }: ScreenProps<'DonationDetai
         {(donation) => (
           <>
             <StatusNotice donation={donation} />
+            <HoldAlerts parcels={donation.parcels} />
             <DonationCard donation={donation} />
             <ReviewAction donationId={donation.id} delivered={donation.state === 'delivered'} />
             {isPaid(donation.state) && <DeliverySection donation={donation} />}

@@ -19,11 +19,11 @@ interface ParcelCardProps {
   onToggle?: () => void;
 }
 
-function Summary({ parcel, open, named }: { parcel: Parcel; open: boolean; named: boolean }): ReactElement {
+function Summary({ parcel, named }: { parcel: Parcel; named: boolean }): ReactElement {
   const { t } = useTranslation('shipments');
   const { name, when } = useParcelWords(parcel);
-  // An open card gives the hold a banner of its own.
-  const line = open && parcel.holdUntil ? '' : when;
+  // A hold has a banner of its own, which does not say which of several parcels it means.
+  const line = parcel.holdUntil && !named ? '' : when;
   return (
     <View className="flex-1 gap-1.5">
       {named && <Text bold>{name || t('parcel.firstSending')}</Text>}
@@ -36,7 +36,7 @@ function Summary({ parcel, open, named }: { parcel: Parcel; open: boolean; named
 export function ParcelCard({ parcel, open, onToggle }: ParcelCardProps): ReactElement {
   const { t } = useTranslation('shipments');
   const format = useFormat();
-  const summary = <Summary parcel={parcel} open={open} named={Boolean(onToggle)} />;
+  const summary = <Summary parcel={parcel} named={Boolean(onToggle)} />;
   return (
     <Card className="gap-4">
       {onToggle ? (

@@ -11,7 +11,7 @@ export const checklist = translations({
       finished: 'すべて完了',
       print: '寄付一覧を印刷・PDF保存',
       offline: 'オフラインの間のチェックは端末に保存され、接続が戻ると送信されます。',
-      unsent: '{{count}}件のチェックを端末に保存しています。接続が戻ると自動で送信されます。',
+      unsent: '{{count}}件の変更を端末に保存しています。接続が戻ると自動で送信されます。',
       about: {
         one_stop:
           '申請は寄付1件ごとに必要です。書類は自治体へ直接お送りください。このアプリでマイナンバーをお預かりすることはありません。',
@@ -86,8 +86,8 @@ export const checklist = translations({
       finished: 'All done',
       print: 'Print a summary',
       offline: 'Ticks made offline are kept on this device, and sent when you reconnect.',
-      unsent_one: '1 tick is kept on this device, and will be sent when you reconnect.',
-      unsent: '{{count}} ticks are kept on this device, and will be sent when you reconnect.',
+      unsent_one: '1 change is kept on this device, and will be sent when you reconnect.',
+      unsent: '{{count}} changes are kept on this device, and will be sent when you reconnect.',
       about: {
         one_stop:
           'Each donation needs its own form, sent straight to the municipality. We never ask for or hold your My Number.',

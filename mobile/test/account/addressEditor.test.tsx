@@ -52,6 +52,7 @@ test('an unknown code says so, and a refused save keeps what was typed', async (
   type('Recipient name', '山田 花子');
   type('Phone number', '03-1234-5678');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'It has none' }));
 
   await screen.findByText('Too many addresses.');
   expect(callsTo(createAddress)[0].body).toMatchObject({ postalCode: '1009999', phone: '0312345678' });

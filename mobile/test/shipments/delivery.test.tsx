@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { DeliveryOutlook } from '@/components/shipments/DeliveryOutlook';
 import { DeliverySection } from '@/components/shipments/DeliverySection';
+import { HoldAlerts } from '@/components/shipments/HoldAlerts';
 import { answer, callsTo, renderPart } from '../support';
 
 const address = {
@@ -33,7 +34,13 @@ const parcelWith = (facts = {}) => ({
 });
 
 const show = (...parcels) =>
-  renderPart(<DeliverySection donation={{ parcels, cancelRequest: null }} />, { signedIn: true });
+  renderPart(
+    <>
+      <HoldAlerts parcels={parcels} />
+      <DeliverySection donation={{ parcels, cancelRequest: null }} />
+    </>,
+    { signedIn: true },
+  );
 
 test('steps are shown in Japan time', async () => {
   await show(parcelWith());

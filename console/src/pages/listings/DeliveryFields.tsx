@@ -55,6 +55,7 @@ function WindowFields(): ReactElement {
       )}
       <p className="px-1 text-xs leading-relaxed text-muted">
         {!window && shipWindow && <b>{t(readingOf(read), read)} </b>}
+        {window && <b>{t('setByHand')} </b>}
         {t('windowHint')}
       </p>
     </div>

@@ -87,6 +87,10 @@ export const useGiftTexts = defineTexts('gifts', {
     ja: '寄付者に示す予定日と、遅れの判定に使います。',
     en: 'It sets the dates that donors see, and when a parcel is late.',
   },
+  setByHand: {
+    ja: '発送時期の文を変えても、この設定は変わりません。',
+    en: 'This stays as it is when the ship window’s text changes.',
+  },
   fromText: { ja: '発送時期の文から読み取る', en: 'Read from the ship window' },
   days: { ja: '入金からの日数', en: 'Days after payment' },
   season: { ja: '季節（月）', en: 'A season' },
@@ -94,7 +98,7 @@ export const useGiftTexts = defineTexts('gifts', {
   maxDays: { ja: '最長（日）', en: 'Most days' },
   fromMonth: { ja: '開始月（1〜12）', en: 'First month (1–12)' },
   toMonth: { ja: '終了月（1〜12）', en: 'Last month (1–12)' },
-  fromYear: { ja: '開始年（先行予約）', en: 'First year, for a pre-order' },
+  fromYear: { ja: '開始年（先行予約・西暦4桁）', en: 'First year of a pre-order, in four digits' },
   readAsDays: {
     ja: '入金から{{minDays}}〜{{maxDays}}日として扱います。',
     en: 'Taken as {{minDays}} to {{maxDays}} days after payment.',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
+import { DoubleTapShield } from '../controls/DoubleTapShield';
 import { Dialog } from './Dialog';
 
 export interface Question {
@@ -55,6 +56,7 @@ export function ConfirmDialog({
           onPress={() => onAnswer(true)}
           className="min-w-[45%] max-w-full grow"
         />
+        <DoubleTapShield key={message} />
       </View>
     </Dialog>
   );

@@ -9,11 +9,14 @@ interface DialogProps {
   children: ReactNode;
 }
 
+// A browser gives the frame the focus, and would draw a square ring around the rounded card.
+const frame = { width: '100%', maxWidth: 380, outlineStyle: 'solid', outlineWidth: 0 } as const;
+
 function SpringIn({ children }: { children: ReactNode }): ReactElement {
   const scale = useSharedValue(0.85);
   useEffect(() => scale.set(withSpring(1, { duration: 350, dampingRatio: 0.6 })), [scale]);
   const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }), [scale]);
-  return <Animated.View style={[{ width: '100%', maxWidth: 380 }, style]}>{children}</Animated.View>;
+  return <Animated.View style={[frame, style]}>{children}</Animated.View>;
 }
 
 /** A white card that springs in over the dimmed page. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useOffline } from '@/store/offline';
 import { Button, type ButtonProps } from '../controls/Button';
+import { DoubleTapShield } from '../controls/DoubleTapShield';
 import { Banner } from '../feedback/Banner';
 import { OfflineNotice } from '../feedback/Offline';
 import { Screen, type ScreenLayoutProps } from '../layout/Screen';
@@ -78,6 +79,7 @@ export function FormScreen<Typed extends FieldValues, Valid>({
         disabled={submitDisabled}
         onPress={submit}
       />
+      {pinSubmit && <DoubleTapShield />}
     </View>
   );
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CampaignBanners } from '@/components/campaigns/CampaignBanners';
 import { CachedAt, QueryView, Screen, SignInPrompt, useRefetchOnFocus } from '@/components/common';
+import { MissedDeliveries } from '@/components/shipments/MissedDeliveries';
 import { type Cached, invalidateTags } from '@/store/api';
 import { useCurrentYear, useDashboard } from '@/store/deduction/dashboard';
 import { useAppDispatch } from '@/store/hooks';
@@ -38,6 +39,7 @@ function YearOverview({ dashboard }: { dashboard: Cached<Dashboard> }): ReactEle
   return (
     <View className="gap-6">
       {offline && !dashboard.cachedAt && <CachedAt time={dashboard.asOf} />}
+      {dashboard.todos.awaitingGift > 0 && <MissedDeliveries />}
       <BalanceCard dashboard={dashboard} />
       {isNew && municipalities}
       <Todos dashboard={dashboard} />

@@ -5,14 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressFields } from '@/components/account/AddressFields';
 import { AddressText } from '@/components/account/AddressText';
-import { RadioCard, Section, Text } from '@/components/common';
+import { Button, RadioCard, Section, Text } from '@/components/common';
+import { useAppNavigation } from '@/routes/navigation';
 import type { DonateValues } from './donateValues';
 
 export function AddressChoice({ addresses }: { addresses: Address[] }): ReactElement {
   const { t } = useTranslation('donations');
   const { value, onChange } = useController<DonateValues, 'addressId'>({ name: 'addressId' }).field;
+  const navigation = useAppNavigation();
+  const edit = value !== null && (
+    <Button
+      compact
+      variant="link"
+      label={t('form.editAddress')}
+      onPress={() => navigation.navigate('AddressEditor', { addressId: value })}
+    />
+  );
   return (
-    <Section title={t('deliverTo')}>
+    <Section title={t('deliverTo')} action={edit}>
       {addresses.length > 0 && (
         <View role="radiogroup" aria-label={t('deliverTo')} className="gap-2">
           {addresses.map((address) => (

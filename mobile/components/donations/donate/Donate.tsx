@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStreetNumberCheck } from '@/components/account/useStreetNumberCheck';
 import { showFormError, useSchemaForm } from '@/components/common';
 import { useAppNavigation, type ScreenProps } from '@/routes/navigation';
 import { addressesQuery } from '@/store/account';
@@ -23,6 +24,7 @@ function DonateSteps(setting: Setting): ReactElement {
   const navigation = useAppNavigation();
   const form = useSchemaForm(donateForm(identity), initialValues(setting));
   const saveParties = useSavedParties(form, setting);
+  const checkStreetNumber = useStreetNumberCheck();
   const { held, hold } = useHeldDonation(gift);
   const { pay, cardSheet } = usePayment(options);
   const [order, setOrder] = useState<Order>();
@@ -34,6 +36,7 @@ function DonateSteps(setting: Setting): ReactElement {
   }, [navigation, donationId]);
 
   async function review(values: ValidValues): Promise<false> {
+    if (!(await checkStreetNumber(values.address, values.identity?.address))) return false;
     const parties = await saveParties(values);
     if (parties) setOrder({ ...values, ...parties, amount: gift.donationAmount * values.quantity });
     else form.setValue('addressId', null);

@@ -17,6 +17,7 @@ import {
 import { BalanceAfterDonation } from '@/components/deduction/BalanceAfterDonation';
 import { DeliveryOutlook } from '@/components/shipments/DeliveryOutlook';
 import { useFormat } from '@/i18n';
+import { useDashboard } from '@/store/deduction/dashboard';
 import { GiftLine } from '../GiftLine';
 import { CardSection } from '../payment/CardSection';
 import { Total } from '../Total';
@@ -44,6 +45,7 @@ export function DonateForm({
   const format = useFormat();
   const { gift, addresses, identity, options } = setting;
   const amount = gift.donationAmount * useWatch({ control: form.control, name: 'quantity' });
+  const filesReturn = useDashboard().currentData?.route === 'tax_return';
   const stock = gift.stock === null ? Infinity : gift.stock + heldQuantity;
   const obstacle =
     gift.availability === 'closed' || stock === 0
@@ -89,7 +91,11 @@ export function DonateForm({
       <DeliveryOutlook giftId={gift.id} />
       <DonorSection identity={identity} addresses={addresses} />
       <Section title={t('form.deduction')}>
-        <CheckboxField name="oneStopRequested" label={t('form.oneStop')} detail={t('form.oneStopHint')} />
+        <CheckboxField
+          name="oneStopRequested"
+          label={t('form.oneStop')}
+          detail={t(filesReturn ? 'form.oneStopUseless' : 'form.oneStopHint')}
+        />
       </Section>
       <View onLayout={showCardOnce}>
         <CardSection options={options} />

@@ -4,7 +4,17 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressText } from '@/components/account/AddressText';
-import { Banner, Button, Card, Fact, OfflineNotice, Screen, Section, Text } from '@/components/common';
+import {
+  Banner,
+  Button,
+  Card,
+  DoubleTapShield,
+  Fact,
+  OfflineNotice,
+  Screen,
+  Section,
+  Text,
+} from '@/components/common';
 import { BalanceAfterDonation } from '@/components/deduction/BalanceAfterDonation';
 import { useFormat } from '@/i18n';
 import { toApiError } from '@/store/api';
@@ -45,6 +55,7 @@ export function DonateReview({ gift, order, done, onConfirm, onEdit }: DonateRev
     <>
       {failure ? <Banner tone="bad" message={failure} /> : <OfflineNotice />}
       <Button writes label={label} busy={busy || done} onPress={confirm} />
+      <DoubleTapShield />
     </>
   );
 

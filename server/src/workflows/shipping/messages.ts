@@ -107,12 +107,17 @@ export function overtakenEventMessage(status: ShipmentStatus, occurredAt: Date, 
 
 export function retractionMessage(status: ShipmentStatus, now: ParcelStatus): Message {
   const [was, is] = [parcelStatusNames[status], parcelStatusNames[now]];
+  const ofDetails = {
+    ja: `「${was.ja}」の追跡番号または日時を訂正しました。寄付の詳細をご確認ください。`,
+    en: `The tracking number or date of “${was.en}” was corrected. Please check the donation.`,
+  };
+  const ofStatus = {
+    ja: `「${was.ja}」のお知らせに誤りがありました。現在の状況は「${is.ja}」です。`,
+    en: `The update “${was.en}” was a mistake. The status now: ${is.en}.`,
+  };
   return {
     title: { ja: '配送状況を訂正しました', en: 'A delivery update was corrected' },
-    body: {
-      ja: `「${was.ja}」のお知らせに誤りがありました。現在の状況は「${is.ja}」です。`,
-      en: `The update “${was.en}” was a mistake. The status now: ${is.en}.`,
-    },
+    body: status === now ? ofDetails : ofStatus,
   };
 }
 
