@@ -25,7 +25,7 @@ export const shipments = translations({
       holdTitle: '保管期限は{{day}}です',
       holdNotice: '期限を過ぎると返送され、再送できない場合があります。お早めに再配達をご依頼ください。',
       holdPassedTitle: '{{day}}の保管期限を過ぎています',
-      missedTitle: 'ご不在のため{{day}}まで保管中です',
+      missedTitle: 'ご不在のため{{day}}まで保管中',
       missedAction: '受け取り方法を確認する',
       holdPassedNotice: 'まだ保管されている場合があります。すぐに配送業者へご連絡ください。',
       holdNoLink: '不在連絡票に記載の連絡先からご依頼いただけます。',
