@@ -295,3 +295,14 @@ describe('as time passes', () => {
     ]);
   });
 });
+
+test('an event stays in the past for a process whose clock is behind the one that recorded it', async () => {
+  const { donor, donation, parcel, read } = await paidGift(server);
+  await addEvent(server, donation, 'preparing');
+  await server.services.clock.moveTo(new Date(hoursAgo(server, 1)));
+  expect((await addEvent(server, donation, 'preparing')).eventOutcome).toBe('duplicate');
+  await addEvent(server, donation, 'shipped');
+  expect(statusesOf(await read()).sort()).toEqual(['preparing', 'shipped']);
+  expect((await readAtDesk(server, parcel)).events).toHaveLength(2);
+  expect(await notificationsOf(donor)).toHaveLength(2);
+});

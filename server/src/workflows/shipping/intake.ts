@@ -47,10 +47,12 @@ export interface Intake {
 export const trackingHashOf = ({ vault }: Services, bareNumber: string): string =>
   vault.lookupHash('tracking-number', bareNumber).subarray(0, 16).toString('base64url');
 
+/** An event that had happened when it was recorded stays past, even for a process whose clock is behind. */
 export const isAhead = (
-  { occurredAt, dayOnly }: { occurredAt: Date; dayOnly: boolean },
+  { occurredAt, dayOnly, recordedAt }: Pick<KnownEvent, 'occurredAt' | 'dayOnly' | 'recordedAt'>,
   now: Date,
-): boolean => occurredAt.getTime() > now.getTime() + (dayOnly ? 0 : CLOCK_SKEW_MS);
+): boolean =>
+  occurredAt.getTime() > Math.max(now.getTime(), recordedAt.getTime()) + (dayOnly ? 0 : CLOCK_SKEW_MS);
 
 function parcelMeant(
   { parcels, receiptNo }: ShipmentRecord,
@@ -116,7 +118,7 @@ export function takeReport(
   const fault = trackingNo && trackingNoFault(trackingNo, carrier);
   if (fault) return badTrackingNo({ field: 'carrierTrackingNo', wording: fault });
 
-  const ahead = occurredAt !== null && isAhead({ occurredAt, dayOnly }, now);
+  const ahead = occurredAt !== null && isAhead({ occurredAt, dayOnly, recordedAt: now }, now);
   if (ahead && (status !== 'shipped' || occurredAt.getTime() > now.getTime() + MAX_DAYS_AHEAD * DAY_MS)) {
     return eventInFuture({ field: 'occurredAt' });
   }
