@@ -21,6 +21,11 @@ const layers = [
     ['server/src/subjects', 'server/src/workflows'],
     'Imports run down the layers.',
   ),
+  forbid(
+    ['server/src/*.ts', 'server/src/{commands,platform,subjects,workflows}/**'],
+    ['server/src/demo'],
+    'Production runs without the demo.',
+  ),
   forbid('server/src/subjects', ['server/src/workflows'], 'What crosses subjects belongs in a workflow.'),
 ];
 

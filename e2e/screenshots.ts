@@ -5,7 +5,7 @@ import { listDonations, listGifts, logIn } from '@hometown-tax/contract';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { root } from '../scripts/bootstrap.js';
-import { DEMO_DONOR } from '../server/src/subjects/accounts/demoAccount';
+import { DEMO_DONOR } from '../server/src/demo/donor/account';
 import { clientOf, signInOperator } from './support/api';
 import { ensureChromium } from './support/chromium';
 import { startSite } from './support/site';

@@ -18,8 +18,8 @@ import {
   revealParcelAddress,
 } from '@hometown-tax/contract';
 import type { Page } from '@playwright/test';
-import { STAND_IN_FOLDER } from '../../server/src/subjects/payments/processor';
-import { ChargeBook } from '../../server/src/subjects/payments/standIn/chargeBook';
+import { standInFolderIn } from '../../server/src/demo/cards/standIn';
+import { ChargeBook } from '../../server/src/demo/cards/chargeBook';
 import { campaignFieldsAt } from '../../server/test/support/campaigns';
 import { giverOf, report, TRACKING_NO } from '../shipments/helpers';
 import { expect, test as base, type Server } from '../support';
@@ -27,7 +27,7 @@ import { expect, test as base, type Server } from '../support';
 /** Books a charge with the stand-in processor alone, as if a restore had taken it from the database. */
 export function loseCharge({ dataDir }: Server) {
   const [id, chargedAt] = [randomUUID(), new Date().toISOString()];
-  const book = new ChargeBook(join(dataDir, STAND_IN_FOLDER));
+  const book = new ChargeBook(standInFolderIn(dataDir));
   book.write(id, { from: ['unseen'], status: 'paid', chargedAt, amount: 5000, receiptNo: 'F00000000000' });
   return { day: japanDay(chargedAt), status: () => book.read(id)?.status };
 }

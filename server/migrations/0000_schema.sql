@@ -4,7 +4,7 @@ CREATE TABLE "installation" (
 	"wrapped_lookup_key" "bytea" NOT NULL,
 	"master_key_ids" text[] NOT NULL,
 	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
-	"seeded_features" text[] DEFAULT '{}' NOT NULL
+	"finished_seeds" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "jobs" (

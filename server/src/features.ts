@@ -10,13 +10,12 @@ import { paymentsFeature } from './subjects/payments/feature';
 import { reviewsFeature } from './subjects/reviews/feature';
 import { shipmentsFeature } from './subjects/shipments/feature';
 import { dashboardFeature } from './workflows/dashboard/feature';
-import { demoFeature } from './workflows/demo/feature';
 import { donatingFeature } from './workflows/donating/feature';
 import { erasureFeature } from './workflows/erasure/feature';
 import { listingsFeature } from './workflows/listings/feature';
 import { shippingFeature } from './workflows/shipping/feature';
 
-/** In the order in which they start and seed. */
+/** In the order in which they start. */
 export const features: readonly Feature[] = [
   accountsFeature,
   operationsFeature,
@@ -33,5 +32,4 @@ export const features: readonly Feature[] = [
   shippingFeature,
   dashboardFeature,
   erasureFeature,
-  demoFeature,
 ];

@@ -1,22 +1,19 @@
 import { mkdir } from 'node:fs/promises';
 import type { SecureContextOptions } from 'node:tls';
-import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { features } from './features';
-import { openClock } from './platform/clock';
-import { type Database, onlyRow } from './platform/database';
+import type { Database, Db } from './platform/database';
 import { openDatabase } from './platform/database/open';
 import { buildApp } from './platform/http/app';
 import { openInstallation } from './platform/installation';
 import { createJobQueue } from './platform/jobs/queue';
 import { createWorker } from './platform/jobs/worker';
 import { type Log, openLog } from './platform/log';
-import { openMailer } from './platform/mail';
 import { createLimiter, noLimits } from './platform/rateLimits';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
-import { installation } from './platform/tables';
 import { tlsOptionsFor } from './platform/tls';
+import type { Wiring } from './platform/wiring';
+import { productionWiring } from './productionWiring';
 import { authenticateDonor } from './subjects/accounts/sessions';
 import { authenticateOperator } from './subjects/operations/operators';
 
@@ -30,45 +27,45 @@ export interface Portal {
   close(): Promise<void>;
 }
 
-async function openServices(settings: Settings, database: Database, log: Log): Promise<Services> {
+type Progress = (step: string) => void;
+
+async function wiringFor(settings: Settings, db: Db, progress: Progress): Promise<Wiring> {
+  if (settings.MODE === 'production') return productionWiring(settings);
+  // eslint-disable-next-line import-x/no-restricted-paths -- The one way in, which production never takes.
+  const { demoWiring } = await import('./demo/wiring');
+  return demoWiring(settings, db, progress);
+}
+
+async function openServices(
+  settings: Settings,
+  database: Database,
+  log: Log,
+  progress: Progress,
+): Promise<Services> {
   const { db, transaction } = database;
   await database.migrate();
   const vault = await openInstallation(db, settings);
-  const clock = await openClock(db);
+  const wiring = await wiringFor(settings, db, progress);
   const worker = createWorker(
     () => services,
-    features.flatMap((feature) => feature.sweeps ?? []),
+    wiring.features.flatMap((feature) => feature.sweeps ?? []),
   );
   const services: Services = {
     settings,
     db,
     transaction,
-    clock,
     vault,
     worker,
     log,
-    features,
-    jobs: createJobQueue(clock, worker.wake),
-    mailer: await openMailer(settings),
+    jobs: createJobQueue(wiring.clock, worker.wake),
     limiter: settings.RATE_LIMITS ? createLimiter(db, vault) : noLimits,
+    ...wiring,
   };
   return services;
 }
 
-async function seedDemo(services: Services, progress: (step: string) => void): Promise<void> {
-  const { seededFeatures } = onlyRow(await services.db.select().from(installation));
-  const unseeded = features.filter((feature) => feature.seedDemo && !seededFeatures.includes(feature.name));
-  for (const feature of unseeded) {
-    progress(`Adding demo data: ${feature.name}`);
-    await feature.seedDemo?.(services);
-    seededFeatures.push(feature.name);
-    await services.db.update(installation).set({ seededFeatures });
-  }
-  if (unseeded.length > 0) await services.db.execute(sql`analyze`);
-}
-
 interface PortalOptions {
-  progress?: (step: string) => void;
+  progress?: Progress;
   /** False for a portal that will never listen. */
   listening?: boolean;
 }
@@ -85,17 +82,16 @@ export async function openPortal(
     const notices: string[] = [];
     const [services, tls] = await database.exclusively(
       async (): Promise<[Services, SecureContextOptions | null]> => {
-        const tlsOptions = listening ? await tlsOptionsFor(settings) : null;
-        const opened = await openServices(settings, database, logFile.log);
-        for (const feature of features) notices.push(...((await feature.start?.(opened)) ?? []));
-        if (settings.DEMO_CATALOGUE) await seedDemo(opened, progress);
+        const opened = await openServices(settings, database, logFile.log, progress);
+        const tlsOptions = listening ? await tlsOptionsFor(await opened.certificate()) : null;
+        for (const feature of opened.features) notices.push(...((await feature.start?.(opened)) ?? []));
         return [opened, tlsOptions];
       },
     );
     const app = buildApp(services, { donor: authenticateDonor, operator: authenticateOperator }, tls);
     await app.ready();
     const close = async (): Promise<void> => {
-      for (const feature of features) await feature.stop?.(services);
+      for (const feature of services.features) await feature.stop?.(services);
       // A connection kept alive would otherwise hold the server open after its last reply.
       const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
       await app.close();

@@ -21,6 +21,4 @@ export interface Feature {
   start?(services: Services): Promise<string[] | void>;
   /** Runs when shutdown begins, to end replies that are being held open. */
   stop?(services: Services): Promise<void> | void;
-  /** Runs once per demo database. Write in one transaction, since a start that is cut short runs it again. */
-  seedDemo?(services: Services): Promise<void>;
 }

@@ -10,7 +10,7 @@ export const installation = pgTable('installation', {
   /** Every master key that may still wrap something. */
   masterKeyIds: text('master_key_ids').array().notNull(),
   clockOffsetMs: bigint('clock_offset_ms', { mode: 'number' }).notNull().default(0),
-  seededFeatures: text('seeded_features').array().notNull().default([]),
+  finishedSeeds: text('finished_seeds').array().notNull().default([]),
 });
 
 export const jobs = pgTable(

@@ -1,8 +1,8 @@
 import { categories, getGift, getPicture, giftFields, listGifts } from '@hometown-tax/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { generateGift } from '../../src/subjects/catalogue/demo/giftGenerator';
-import { demoPictureId, scenes } from '../../src/subjects/catalogue/demo/pictures/scenes';
+import { generateGift } from '../../src/demo/gifts/giftGenerator';
+import { demoPictureId, scenes } from '../../src/demo/pictures/scenes';
 import { useServer } from '../support/server';
 
 const server = useServer({ env: { DEMO_CATALOGUE: 'on' } });

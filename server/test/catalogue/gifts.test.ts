@@ -1,7 +1,6 @@
 import { createGift as createGiftEndpoint, getGift, getPicture, listGifts } from '@hometown-tax/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { savePicture } from '../../src/subjects/catalogue/pictures';
 import { saveGifts } from '../../src/subjects/catalogue/saveGifts';
 import { prepareSearch } from '../../src/subjects/catalogue/search/upkeep';
 import { createGift, GIFT_FIELDS } from '../support/catalogue';
@@ -91,7 +90,7 @@ test('a picture is served at list size in lists and larger in the detail, cached
     .toBuffer();
   const gift = await createGift(server, {
     title: '写真の箸',
-    pictures: [await savePicture(server.services, photo)],
+    pictures: [await server.services.pictures.add(photo)],
   });
   const [listed] = await search('箸');
   for (const [url, width] of [
@@ -111,7 +110,7 @@ test('a picture is served at list size in lists and larger in the detail, cached
 test.each(['plain text', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'])(
   '%s is no picture',
   async (text) => {
-    await expect(savePicture(server.services, Buffer.from(text))).rejects.toMatchObject({
+    await expect(server.services.pictures.add(Buffer.from(text))).rejects.toMatchObject({
       code: 'unreadable_picture',
     });
   },

@@ -1,8 +1,8 @@
 import { categories, giftSorts, listGifts } from '@hometown-tax/contract';
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { generateGift } from '../../src/subjects/catalogue/demo/giftGenerator';
-import { seededRandom } from '../../src/subjects/catalogue/demo/random';
+import { generateGift } from '../../src/demo/gifts/giftGenerator';
+import { seededRandom } from '../../src/demo/random';
 import { setGiftRatings } from '../../src/subjects/catalogue/ratings';
 import { countSale } from '../../src/subjects/catalogue/sales';
 import { saveGifts } from '../../src/subjects/catalogue/saveGifts';

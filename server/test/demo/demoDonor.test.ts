@@ -6,8 +6,8 @@ import {
   logIn,
 } from '@hometown-tax/contract';
 import { expect, test } from 'vitest';
-import { DEMO_DONOR } from '../../src/subjects/accounts/demoAccount';
-import { demoStory } from '../../src/workflows/demo/story';
+import { DEMO_DONOR } from '../../src/demo/donor/account';
+import { demoStory } from '../../src/demo/donor/story';
 import { useServer } from '../support/server';
 
 const server = useServer({ env: { DEMO_CATALOGUE: 'on' } });

@@ -7,7 +7,7 @@ import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { CARD_RETURN_PATH, refusalCodes } from '@hometown-tax/contract';
 import { afterAll, describe, expect, it, vi } from 'vitest';
-import { createStandIn } from '../../src/subjects/payments/standIn/standIn';
+import { createStandIn } from '../../src/demo/cards/standIn';
 
 vi.setConfig({ testTimeout: 60_000 });
 

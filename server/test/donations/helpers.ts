@@ -1,6 +1,5 @@
 import { getDonation, getGift, MINUTE_MS } from '@hometown-tax/contract';
 import { vi } from 'vitest';
-import { processorOf } from '../../src/subjects/payments/processor';
 import { createGift } from '../support/catalogue';
 import { donate } from '../support/donations';
 
@@ -22,7 +21,7 @@ export async function unpaidDonation(server) {
 
 export async function allCharges(server) {
   const charges = [];
-  const processor = await processorOf(server.services);
+  const { processor } = server.services;
   for await (const charge of processor.listCharges({ from: new Date(0), until: new Date('2200-01-01') })) {
     charges.push(charge);
   }
@@ -38,7 +37,7 @@ export const chargesOf = async (server, { receiptNo }) =>
 
 /** Puts `fault(real, argument)` in the place of a processor's method, until mocks are restored. */
 export async function tamper(server, method, fault, { once = true } = {}) {
-  const processor = await processorOf(server.services);
+  const { processor } = server.services;
   const real = processor[method].bind(processor);
   const spy = vi.spyOn(processor, method);
   return spy[once ? 'mockImplementationOnce' : 'mockImplementation']((argument) => fault(real, argument));

@@ -9,7 +9,6 @@ import {
 } from '@hometown-tax/contract';
 import iconv from 'iconv-lite';
 import { expect, it } from 'vitest';
-import { processorOf } from '../../src/subjects/payments/processor';
 import { askToLeave } from '../privacy/leaving';
 import { createGift } from '../support/catalogue';
 import { CARDS, donate, donateAndPay } from '../support/donations';
@@ -78,7 +77,7 @@ it('refunds a charge that the database has lost, and no other', async () => {
     receiptNo: 'F00000000000',
     source: { card: CARDS.accepted },
   };
-  await (await processorOf(server.services)).charge(lost);
+  await server.services.processor.charge(lost);
   await server.advance(minutes(5));
   const unmatched = async () => (await server.operator.call(listUnmatchedCharges, { query: period })).items;
   expect(await unmatched()).toMatchObject([{ id: lost.id, problem: 'charge_lost' }]);

@@ -1,8 +1,6 @@
-import { join } from 'node:path';
 import { getDashboard, isPaid, listPoints } from '@hometown-tax/contract';
 import { expect } from 'vitest';
-import { STAND_IN_FOLDER } from '../../src/subjects/payments/processor';
-import { createStandIn } from '../../src/subjects/payments/standIn/standIn';
+import { createStandIn, standInFolderIn } from '../../src/demo/cards/standIn';
 import { CAP_POINTS, LIMIT, RATE_BP } from './crowd';
 
 const sum = (numbers) => numbers.reduce((total, number) => total + Number(number), 0);
@@ -24,7 +22,7 @@ export const openWork = async (world) =>
   )[0];
 
 async function chargesAtProcessor(world) {
-  const standIn = createStandIn(join(world.dataDir, STAND_IN_FOLDER), () => new Date());
+  const standIn = createStandIn(standInFolderIn(world.dataDir), () => new Date());
   const charges = [];
   for await (const charge of standIn.listCharges({ from: new Date(0), until: new Date('2200-01-01') }))
     charges.push(charge);

@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { DAY_MS, getService, japanYear, MINUTE_MS, setDemoClock } from '@hometown-tax/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { seededRandom } from '../../src/subjects/catalogue/demo/random';
+import { seededRandom } from '../../src/demo/random';
 import { onPostgres } from '../support/database';
 import { expectBooksToBalance, openWork, stockTotals } from './books';
 import { gatherCrowd } from './crowd';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-import { seededRandom } from '../../src/subjects/catalogue/demo/random';
+import { seededRandom } from '../../src/demo/random';
 
 const random = seededRandom(Number(process.env.FAULT_SEED));
 const isCalm = () => existsSync(join(process.env.DATA_DIR, 'calm'));

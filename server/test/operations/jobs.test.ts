@@ -1,7 +1,7 @@
 import { rm, writeFile } from 'node:fs/promises';
 import { listFailingJobs, requestPasswordReset, retryJob } from '@hometown-tax/contract';
 import { expect, test, vi } from 'vitest';
-import { mailFolderOf } from '../../src/platform/mail';
+import { mailFolderOf } from '../../src/demo/mailFolder';
 import { mailResetLink } from '../../src/subjects/accounts/resetMail';
 import { useServer } from '../support/server';
 

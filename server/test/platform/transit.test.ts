@@ -43,7 +43,7 @@ describe("over real handshakes, with the operator's certificate", () => {
     await renew('first');
     server = await spawnServer(
       { ...store.env, TLS_CERT_FILE: file('cert.pem'), TLS_KEY_FILE: file('key.pem') },
-      file('ca.pem'),
+      { caFile: file('ca.pem') },
     );
   });
   afterAll(async () => (await server.stop(), store.remove()));

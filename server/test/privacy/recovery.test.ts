@@ -1,7 +1,6 @@
 import * as api from '@hometown-tax/contract';
 import pg from 'pg';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { processorOf } from '../../src/subjects/payments/processor';
 import { attentionFor, settle } from '../shipments/helpers';
 import { createGift } from '../support/catalogue';
 import { donateAndPay } from '../support/donations';
@@ -97,9 +96,7 @@ describe('what outlives an erasure', () => {
   it('an open refund does, unlinked, until it is settled', async () => {
     const donor = await server.donor();
     const donation = await donateAndPay(donor, await createGift(server));
-    const refund = vi
-      .spyOn(await processorOf(server.services), 'refund')
-      .mockRejectedValue(new Error('away'));
+    const refund = vi.spyOn(server.services.processor, 'refund').mockRejectedValue(new Error('away'));
     await donor.call(api.cancelOwnDonation, { params: donation });
     await server.setClock((await askToLeave(donor)).undoUntil);
     expect(await tracesOf(donor)).toEqual([]);

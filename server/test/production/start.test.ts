@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readdir, writeFile } from 'node:fs/promises';
+import { cp, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import {
@@ -19,7 +19,7 @@ import { createCA, createCert } from 'mkcert';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { packagePath } from '../../src/platform/packageRoot';
-import { DEMO_DONOR } from '../../src/subjects/accounts/demoAccount';
+import { DEMO_DONOR } from '../../src/demo/donor/account';
 import { createGift } from '../support/catalogue';
 import { onPostgres, OPERATOR, scratchStore } from '../support/database';
 import { CARDS, donate } from '../support/donations';
@@ -28,8 +28,10 @@ import { runCommand, spawnServer } from '../support/process';
 const PATIENCE = { timeout: 20_000 };
 
 // Production refuses the embedded database.
-describe.runIf(onPostgres)('a whole start in production mode', () => {
+describe.runIf(onPostgres)('a whole start in production mode, from source with the demo deleted', () => {
   let store, smtp, server, withCommonPassword;
+  // Inside the project, where its imports resolve.
+  const source = packagePath('.cache', `without-demo-${process.pid}`);
   const mails = [];
   const file = (name) => join(store.env.DATA_DIR, name);
 
@@ -70,10 +72,16 @@ describe.runIf(onPostgres)('a whole start in production mode', () => {
     };
     withCommonPassword = runCommand({ ...env, OPERATOR_PASSWORD: 'q1w2e3r4t5y6' });
     await withCommonPassword.exited;
-    server = await spawnServer(env, file('ca.pem'));
+    await cp(packagePath('server/src'), source, { recursive: true });
+    await rm(join(source, 'demo'), { recursive: true });
+    server = await spawnServer(env, { caFile: file('ca.pem'), source });
     server.operator = await server.signInOperator();
   });
-  afterAll(async () => (await server?.stop(), smtp?.close(), store?.remove()));
+  afterAll(async () => {
+    await server?.stop();
+    smtp?.close();
+    await Promise.all([store?.remove(), rm(source, { recursive: true, force: true })]);
+  });
 
   test('refuses a first operator whose password is common', async () => {
     expect(await withCommonPassword.exited).toBe(1);

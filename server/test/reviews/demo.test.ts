@@ -1,6 +1,6 @@
 import { listCampaigns, listGiftReviews, listGifts, MINUTE_MS } from '@hometown-tax/contract';
 import { expect, it } from 'vitest';
-import { seedDemoReviews } from '../../src/subjects/reviews/demo/seed';
+import { seedDemoReviews } from '../../src/demo/reviews/seed';
 import { useServer } from '../support/server';
 
 const server = useServer({ env: { DEMO_CATALOGUE: 'on' }, now: Date.now() + MINUTE_MS });

@@ -8,8 +8,8 @@ import { packagePath } from '../../src/platform/packageRoot';
 import { callersOn } from './client';
 
 /** Runs the real command from source. `output()` is all that it has printed. */
-export function runCommand(env, words = []) {
-  const child = spawn(process.execPath, ['--import', 'tsx', packagePath('server/src/main.ts'), ...words], {
+export function runCommand(env, words = [], source = packagePath('server/src')) {
+  const child = spawn(process.execPath, ['--import', 'tsx', join(source, 'main.ts'), ...words], {
     cwd: packagePath(),
     env: { PATH: process.env.PATH, TZ: process.env.TZ, ...env },
   });
@@ -37,8 +37,11 @@ export function httpsTransport(port, ca) {
 }
 
 /** A server process over real TLS, with its jobs running. Give it the `env` of a `scratchStore()`. */
-export async function spawnServer(env, caFile = join(env.DATA_DIR, 'tls', 'ca.pem')) {
-  const command = runCommand(env);
+export async function spawnServer(
+  env,
+  { caFile = join(env.DATA_DIR, 'tls', 'ca.pem'), source = undefined } = {},
+) {
+  const command = runCommand(env, [], source);
   const port = await new Promise((resolve, reject) => {
     command.child.stdout.on('data', () => {
       const ready = /Ready: https:\/\/[^:]+:(\d+)/.exec(command.output());

@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setDemoClock } from '@hometown-tax/contract';
 import { afterAll, beforeAll } from 'vitest';
-import { mailFolderOf } from '../../src/platform/mail';
+import { mailFolderOf } from '../../src/demo/mailFolder';
 import { readSettings } from '../../src/platform/settings';
 import { openPortal } from '../../src/portal';
 import { callersOn } from './client';

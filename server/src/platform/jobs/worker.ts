@@ -46,7 +46,6 @@ export function createWorker(servicesOf: () => Services, sweeps: readonly Sweep[
       (err) => servicesOf().log.error({ err, work: name }, 'background work failed'),
     );
 
-  const clockLane = laneFor('clock', ({ clock }) => clock.sync());
   const runningJobs: RunningJobs = new Map();
   const jobLane: Lane = laneFor('jobs', async (services) => {
     if (!stopping) await startDueJobs(services, runningJobs, () => void jobLane.run());
@@ -68,7 +67,6 @@ export function createWorker(servicesOf: () => Services, sweeps: readonly Sweep[
 
   return {
     start() {
-      if (servicesOf().settings.MODE === 'demo') repeat(clockLane, POLL_MS);
       repeat(jobLane, POLL_MS);
       for (const sweepLane of sweepLanes) repeat(sweepLane, sweepLane.everyMs);
     },
@@ -85,7 +83,7 @@ export function createWorker(servicesOf: () => Services, sweeps: readonly Sweep[
     async stop() {
       stopping = true;
       for (const timer of timers.splice(0)) clearInterval(timer);
-      await Promise.all([clockLane, jobLane, ...sweepLanes].map((running) => running.idle()));
+      await Promise.all([jobLane, ...sweepLanes].map((running) => running.idle()));
       await Promise.all(runningJobs.values());
     },
   };

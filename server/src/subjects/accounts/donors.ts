@@ -56,7 +56,9 @@ export async function createUser(
   return created;
 }
 
-export function openUser({ vault }: Services, row: UserRow): Omit<User, 'createdAt'> & { createdAt: Date } {
+export type OpenedUser = Omit<User, 'createdAt'> & { createdAt: Date };
+
+export function openUser({ vault }: Services, row: UserRow): OpenedUser {
   const key = vault.donorKey(row.wrappedKey);
   const { id, language, createdAt } = row;
   return { id, language, createdAt, ...key.open(row.profile), donor: row.identity && key.open(row.identity) };

@@ -6,7 +6,7 @@ import type { Sweep } from '../../platform/jobs';
 import { wrongCredentials } from '../../platform/passwords';
 import type { Services } from '../../platform/services';
 import { newToken, tokenHash } from '../../platform/vault';
-import { lockDonor, type UserRow } from './donors';
+import { lockDonor, type OpenedUser, openUser, type UserRow } from './donors';
 import { sessions, users } from './tables';
 
 const ACCESS_LIFE_MS = 15 * MINUTE_MS;
@@ -39,7 +39,7 @@ export function startSession(
   services: Services,
   user: UserRow,
   deviceName: string | undefined,
-): Promise<Tokens> {
+): Promise<Tokens & { user: OpenedUser }> {
   const tokens = { accessToken: newToken(), refreshToken: `${newToken()}.${newToken()}` };
   return services.transaction(async (tx) => {
     // A password change or a deletion may have ended every session while this password was being checked.
@@ -52,7 +52,7 @@ export function startSession(
       createdAt: new Date(),
       refreshedAt: new Date(),
     });
-    return tokens;
+    return { ...tokens, user: openUser(services, user) };
   });
 }
 

@@ -1,6 +1,5 @@
 import { impersonal } from '../../platform/erasure';
 import type { Feature } from '../../platform/feature';
-import { seedDemoGifts } from './demo/seed';
 import { loadMunicipalities } from './municipalities';
 import { catalogueRoutes } from './routes';
 import { dropPastWeeks } from './sales';
@@ -18,7 +17,6 @@ export const catalogueFeature: Feature = {
     await loadMunicipalities(services.db);
     await prepareSearch(services);
   },
-  seedDemo: seedDemoGifts,
   erasure: [
     impersonal(municipalities, [
       'id',

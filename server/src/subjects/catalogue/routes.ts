@@ -13,9 +13,9 @@ import {
 import { onlyRow } from '../../platform/database';
 import { handle } from '../../platform/http';
 import { wholeList } from '../../platform/paging';
+import { notFound } from '../../platform/problems';
 import { giftDetail } from './giftViews';
 import { findMunicipalities, municipalityByCode } from './municipalities';
-import { readPicture } from './pictures';
 import { prefecturePlaces } from './places';
 import { saveGifts } from './saveGifts';
 import { searchGifts } from './search/searchGifts';
@@ -43,8 +43,9 @@ export const catalogueRoutes = [
     wholeList(prefecturePlaces.map((place) => ({ ...place, name: place.prefecture }))),
   ),
 
-  handle(getPicture, async ({ services, params, reply }) => {
-    const content = await readPicture(services, params.id, params.size);
+  handle(getPicture, async ({ services: { pictures }, params: { id, size }, reply }) => {
+    if (!pictures.has(id, size)) throw notFound();
+    const content = await pictures.read(id, size);
     reply.header('cache-control', 'public, max-age=31536000, immutable');
     return { contentType: 'image/webp', content };
   }),

@@ -6,7 +6,6 @@ import { upsertRows } from '../../platform/database/bulk';
 import { found, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
 import { unknownMunicipality } from './municipalities';
-import { requirePictures } from './pictures';
 import { indexGifts } from './search/indexGifts';
 import { gifts, municipalities, type GiftRow } from './tables';
 
@@ -17,6 +16,11 @@ export type GiftChange = Partial<GiftFields> & { id: string };
 const skuTaken = problem(409, 'sku_taken', {
   ja: 'この返礼品コードはほかの返礼品で使われています。',
   en: 'Another gift already has this SKU.',
+});
+
+const unknownPicture = problem(422, 'unknown_picture', {
+  ja: 'アップロードされていない画像が含まれています。',
+  en: 'One of these pictures has not been uploaded.',
 });
 
 export function newGiftRow(entry: NewGift, municipalityId: string, now: Date): GiftRow {
@@ -98,10 +102,9 @@ export async function saveGifts(
       : newGiftRow(entry as NewGift, municipality.id, now);
     return { gift, municipality };
   });
-  requirePictures(
-    services,
-    entries.flatMap(({ pictures }) => pictures ?? []),
-  );
+  const pictureIds = entries.flatMap(({ pictures }) => pictures ?? []);
+  if (!pictureIds.every((id) => services.pictures.has(id, 'detail')))
+    throw unknownPicture({ field: 'pictures' });
 
   const rows = placed.map(({ gift }) => gift);
   await writeGifts(tx, rows).catch((error: unknown) => {

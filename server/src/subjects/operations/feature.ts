@@ -20,7 +20,7 @@ export const operationsFeature: Feature = {
       'wrappedLookupKey',
       'masterKeyIds',
       'clockOffsetMs',
-      'seededFeatures',
+      'finishedSeeds',
     ]),
     // Its keys are keyed hashes, and each row is gone within about an hour.
     impersonal(rateLimits, ['key', 'points', 'expire']),

@@ -1,24 +1,12 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import {
-  getHealth,
-  getService,
-  listFailingJobs,
-  MINUTE_MS,
-  retryJob,
-  setDemoClock,
-} from '@hometown-tax/contract';
+import { getHealth, getService, listFailingJobs, retryJob } from '@hometown-tax/contract';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { handle, type Route } from '../../platform/http';
 import { newestFirst, pageOf } from '../../platform/paging';
-import { found, notFound, problem, unavailable } from '../../platform/problems';
+import { found, unavailable } from '../../platform/problems';
 import { jobs } from '../../platform/tables';
 
 const HEALTH_WAIT_MS = 3000;
-
-const clockGoesForward = problem(409, 'clock_goes_forward', {
-  ja: 'デモの時計は先にしか進められません。',
-  en: 'The demo clock only moves forward.',
-});
 
 export const serviceRoutes: Route[] = [
   handle(getHealth, async ({ services }) => {
@@ -29,17 +17,6 @@ export const serviceRoutes: Route[] = [
   }),
 
   handle(getService, ({ services }) => ({ mode: services.settings.MODE, now: services.clock.now() })),
-
-  handle(setDemoClock, async ({ services: { settings, clock, worker }, body }) => {
-    if (settings.MODE !== 'demo') throw notFound();
-    await clock.sync();
-    const aheadMs = body.now.getTime() - clock.now().getTime();
-    // The clock keeps running, so the time it was last set to is a moment behind it, and only runs what is due.
-    if (aheadMs < -MINUTE_MS) throw clockGoesForward({ field: 'now' });
-    if (aheadMs > 0) await clock.moveTo(body.now);
-    await worker.catchUp();
-    return { now: clock.now() };
-  }),
 
   handle(listFailingJobs, async ({ services, query }) => {
     const { where, orderBy, limit } = newestFirst(query.page, jobs.createdAt, jobs.id);

@@ -5,7 +5,6 @@ import type { Sweep } from '../../platform/jobs/definitions';
 import { attemptIsSettled } from './attempts';
 import { dropOldKeys } from './idempotency';
 import { pageRoutes } from './pageRoutes';
-import { processorOf } from './processor';
 import { refundCharge } from './refunds';
 import { idempotencyRecords, paymentAttempts } from './tables';
 import { unmatchedChargeRoutes } from './unmatchedCharges';
@@ -45,6 +44,4 @@ export const paymentsFeature: Feature = {
         .orderBy(createdAt),
     };
   },
-  // A broken adapter stops the start, rather than the first payment.
-  start: async (services) => void (await processorOf(services)),
 };

@@ -1,14 +1,10 @@
 import { getPaymentOptions, showCardPage, showCardReturnPage, submitCardPage } from '@hometown-tax/contract';
 import { type Call, type FileReply, handle } from '../../platform/http';
 import { notFound } from '../../platform/problems';
-import type { Settings } from '../../platform/settings';
-import type { CardPage } from './cardProcessor';
+import type { CardPage } from '../../platform/cards/cardProcessor';
 import { callProcessor } from './processor';
-import { testCards } from './standIn/testCards';
 
 const PAGE_TIMEOUT_MS = 10_000;
-
-export const acceptsCardFields = ({ MODE }: Settings): boolean => MODE === 'demo';
 
 function send({ reply }: Pick<Call<typeof showCardPage>, 'reply'>, page: CardPage | null): FileReply {
   if (page === null) throw notFound();
@@ -28,12 +24,10 @@ async function adapterPage(call: Call<typeof showCardPage>, form?: Buffer): Prom
 }
 
 export const pageRoutes = [
-  handle(getPaymentOptions, ({ services: { settings }, language }) => ({
-    acceptsCardFields: acceptsCardFields(settings),
+  handle(getPaymentOptions, ({ services: { cardFields }, language }) => ({
+    acceptsCardFields: cardFields.accepted,
     cardEntryUrl: `/payments/pages/card-entry?language=${language}`,
-    testCards: settings.PAYMENT_ADAPTER
-      ? []
-      : testCards.map(({ number, effect }) => ({ number, effect: effect[language] })),
+    testCards: cardFields.samples.map(({ number, effect }) => ({ number, effect: effect[language] })),
   })),
   handle(showCardPage, (call) => adapterPage(call)),
   handle(submitCardPage, (call) => adapterPage(call, call.file)),

@@ -16,8 +16,7 @@ import { handle } from '../../platform/http';
 import { pageOf, readCursor } from '../../platform/paging';
 import { problem } from '../../platform/problems';
 import { donations } from '../donations/tables';
-import type { ListedCharge } from './cardProcessor';
-import { processorOf } from './processor';
+import type { ListedCharge } from '../../platform/cards/cardProcessor';
 import { queueRefund } from './refunds';
 import { paymentAttempts } from './tables';
 
@@ -78,7 +77,7 @@ export const unmatchedChargeRoutes = [
       const found = await mismatchesAmong(services.db, batch.splice(0));
       firstById = [...firstById, ...found].sort((a, b) => (a.id < b.id ? -1 : 1)).slice(0, PAGE_SIZE + 1);
     };
-    for await (const charge of (await processorOf(services)).listCharges(period)) {
+    for await (const charge of services.processor.listCharges(period)) {
       if (charge.id > after && batch.push(charge) === BATCH_SIZE) await compareBatch();
     }
     await compareBatch();
@@ -86,7 +85,7 @@ export const unmatchedChargeRoutes = [
   }),
 
   handle(refundLostCharge, async ({ services, params }) => {
-    const processor = await processorOf(services);
+    const { processor } = services;
     const charge = await processor.lookUp(params.id);
     if (charge?.status !== 'paid') throw notLost();
     // Only a listing gives the receipt number, by which an erased donor's charge is known to be in order.

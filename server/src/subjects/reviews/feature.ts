@@ -3,7 +3,6 @@ import { eq } from 'drizzle-orm';
 import { erasedWithDonor } from '../../platform/erasure';
 import type { Feature } from '../../platform/feature';
 import { gifts } from '../catalogue/tables';
-import { seedDemoReviews } from './demo/seed';
 import { favouriteRoutes } from './favouriteRoutes';
 import { reviewListRoutes } from './listRoutes';
 import { openOwnReview, ownReviewRoutes } from './ownRoutes';
@@ -13,7 +12,6 @@ export const reviewsFeature: Feature = {
   name: 'reviews',
   routes: [...ownReviewRoutes, ...reviewListRoutes, ...favouriteRoutes],
   erasure: [reviews, deletedWhileHidden, favourites].map(erasedWithDonor),
-  seedDemo: seedDemoReviews,
   async exportDonorData({ db }, donor) {
     const written = await db
       .select()

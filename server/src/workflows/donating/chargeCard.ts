@@ -7,7 +7,7 @@ import { lockDonor } from '../../subjects/accounts/donors';
 import { requireConfirmedWarnings } from '../../subjects/deduction/warnings';
 import type { Attempt } from '../../subjects/payments/attempts';
 import { CHARGE_TIMEOUT_MS, nextCheck } from '../../subjects/payments/attemptStates';
-import type { CapturedCharge, CardSource } from '../../subjects/payments/cardProcessor';
+import type { CapturedCharge, CardSource } from '../../platform/cards/cardProcessor';
 import { recordKeyAfter, type RequestKey, storeReply } from '../../subjects/payments/idempotency';
 import { askProcessor } from '../../subjects/payments/processor';
 import { type DonationReply, donationReply, present, type Reader } from './donationReply';

@@ -17,7 +17,6 @@ import {
   toRecordOfKey,
   untilDecided,
 } from '../../subjects/payments/idempotency';
-import { acceptsCardFields } from '../../subjects/payments/pageRoutes';
 import { idempotencyRecords, paymentAttempts } from '../../subjects/payments/tables';
 import { chargeCard, currentReply, type Payment } from './chargeCard';
 import { expireDonation } from './deadlines';
@@ -108,7 +107,7 @@ export function payForDonation(
   call: Reader & { donationId: string; key: RequestKey },
   { card, token = '', acknowledgedWarnings }: PaymentRequest,
 ): Promise<DonationReply> {
-  if (card && !acceptsCardFields(services.settings)) throw tokensOnly({ field: 'card' });
+  if (card && !services.cardFields.accepted) throw tokensOnly({ field: 'card' });
   const payment = { source: card ? { card } : { token }, acknowledged: acknowledgedWarnings, ...call };
   return untilDecided(() => tryToPay(services, payment));
 }

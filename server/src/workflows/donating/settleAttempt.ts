@@ -8,7 +8,7 @@ import type { Parties } from '../../subjects/donations/tables';
 import { payByAfterFirstRefusal } from '../../subjects/donations/timeLimit';
 import { type Attempt, moveAttempt } from '../../subjects/payments/attempts';
 import { isInFlight } from '../../subjects/payments/attemptStates';
-import type { CapturedCharge, Charge } from '../../subjects/payments/cardProcessor';
+import type { CapturedCharge, Charge } from '../../platform/cards/cardProcessor';
 import { askProcessor } from '../../subjects/payments/processor';
 import { refundAttempt } from '../../subjects/payments/refunds';
 import { scheduleParcels } from '../../subjects/shipments/schedule';

@@ -11,7 +11,6 @@ import { impersonal } from '../../platform/erasure';
 import type { Feature } from '../../platform/feature';
 import { handle } from '../../platform/http';
 import { changeMunicipality } from '../../subjects/catalogue/municipalities';
-import { savePicture } from '../../subjects/catalogue/pictures';
 import { saveGifts } from '../../subjects/catalogue/saveGifts';
 import { importGiftFile } from './import/importGiftFile';
 import { managedGiftById, managedGifts, managedMunicipalities } from './lists';
@@ -33,7 +32,7 @@ export const listingsFeature: Feature = {
         return managedGiftById(tx, id);
       }),
     ),
-    handle(uploadPicture, async ({ services, file }) => ({ id: await savePicture(services, file) })),
+    handle(uploadPicture, async ({ services, file }) => ({ id: await services.pictures.add(file) })),
     handle(importGifts, ({ services, file, query: { dryRun = false }, language }) =>
       importGiftFile(services, file, { dryRun, language }),
     ),

@@ -57,8 +57,6 @@ export interface CardProcessor {
 export interface AdapterContext {
   /** Where a card page goes when it is done; after card entry, with `#token=…` added. */
   returnPath: string;
-  /** Demo mode only: the stand-in, for an adapter that wraps it to add faults. */
-  standIn?: CardProcessor;
 }
 
 /** The default export of the module that `PAYMENT_ADAPTER` names. */
