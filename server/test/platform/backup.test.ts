@@ -40,6 +40,7 @@ async function restore(folder, { DATA_DIR, DATABASE_URL }) {
       `--dbname=${DATABASE_URL}`,
       `${folder}/portal.dump`,
     ]);
+  else await rm(join(DATA_DIR, 'database'), { recursive: true });
   await copyFolders(folder, DATA_DIR, ['pictures', 'keys', ...(onPostgres ? [] : ['database'])]);
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -22,6 +22,7 @@ export async function scratchStore() {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'hometown-tax-'));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (serverUrl) await administer(`create database ${name}`);
+  else await cp(process.env.EMPTY_DATABASE_DIR, join(DATA_DIR, 'database'), { recursive: true });
   return {
     env: {
       MODE: 'demo',
