@@ -29,6 +29,17 @@ test("each of a food's names finds a title with any of its spellings, and so doe
   expect(misses).toEqual([]);
 });
 
+test.each([
+  ['シャインマスカット', 'シャイン・マスカット 2房', 'fruit', true],
+  ['黒毛和牛', 'A5 黒毛　和牛 切り落とし', 'meat', true],
+  ['牛タン', '厚切り 牛 タン', 'meat', true],
+  ['和牛', '仙台 牛タン', 'meat', false],
+  ['カレー', 'スイカ レーズン', 'other', false],
+  ['伊勢海老', '伊勢 えびせんべい', 'other', false],
+])('%s in a title with a gap, %s (%s), is found: %s', (q, title, category, found) => {
+  expect(finds(q, { title, category })).toBe(found);
+});
+
 test('every municipality finds its gifts by its name, alone or after its prefecture', () => {
   const gift = { title: '品', category: 'other' };
   const misses = municipalityPlaces.flatMap((place) =>

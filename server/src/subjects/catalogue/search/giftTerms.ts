@@ -23,8 +23,15 @@ export interface GiftTerms {
 const MAX_TITLE_UNITS = 400;
 const MAX_TAGS = 200;
 
+/** シャイン マスカット and 牛 タン. A shorter half would join strangers, as 仙台 牛 in 仙台 牛タン. */
+const splitInTwo = (spelling: string): string[] =>
+  [...spelling]
+    .map((_, index) => `${spelling.slice(0, index)} ${spelling.slice(index)}`)
+    .filter((split) => /^(\p{sc=Han}|\S{2,}) \S{2,}$/u.test(split));
+
 const findLookalikes = wordFinder(lookalikeWords);
 const findFoods = wordFinder(foodSpellings);
+const findSplitFoods = wordFinder([...foodSpellings].flatMap(splitInTwo));
 const findReadings = wordFinder([...municipalityReadings].filter((reading) => !/^[a-z]/.test(reading)));
 
 const isInside = (inner: Occurrence, outer: Occurrence): boolean =>
@@ -51,8 +58,11 @@ function foodTagsOf(title: string, category: Category): number[] {
         ({ onlyIn = category }) => onlyIn === category || standsAlone(food, title),
       ),
     );
+  const split = findSplitFoods(title)
+    .flatMap(({ word }) => foodSenses.get(word.replace(' ', '')) ?? [])
+    .filter((sense) => sense.category === category);
   const inEnglish = latinWordsOf(title).flatMap((word) => foodSenses.get(word) ?? []);
-  return [...spelled, ...inEnglish].flatMap(({ id }) => foodTags.get(id) ?? []);
+  return [...spelled, ...split, ...inEnglish].flatMap(({ id }) => foodTags.get(id) ?? []);
 }
 
 /** さくら is a city and a flower, so a title that spells a reading gets that reading's tag too. */
