@@ -6,9 +6,13 @@ const EXCEL_DAY_ZERO = '1899-12-30';
 
 const dayPart = String.raw`(?:(?<year>\d{4})|(?:令和|R)(?<reiwa>\d{1,2}))[-/.年] ?(?<month>\d\d?)[-/.月] ?(?<day>\d\d?)日?(?: ?\(.\))?`;
 const timePart = String.raw`(?:[T ]*(?<hour>\d\d?)[:時](?<minute>\d\d|\d(?=分))分?(?::?(?<second>\d\d(?:\.\d+)?)秒?)?(?: ?(?<half>[AP])M)? ?(?<zone>Z|[+-]\d\d:?\d\d)?)?`;
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const monthName = String.raw`(?<monthName>${MONTHS.join('|')})[a-z]{0,6}\.?`;
 const spellings = [
   new RegExp(`^${dayPart}${timePart}$`, 'i'),
   new RegExp(String.raw`^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)${timePart}$`, 'i'),
+  new RegExp(String.raw`^(?<day>\d\d?)[ -]${monthName}[ -](?<year>\d{4})${timePart}$`, 'i'),
+  new RegExp(String.raw`^${monthName} (?<day>\d\d?),? (?<year>\d{4})${timePart}$`, 'i'),
   /^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)[T ]?(?<hour>\d\d)(?<minute>\d\d)(?<second>\d\d)?$/,
 ];
 
@@ -36,7 +40,8 @@ function readTime(cell: string): CellTime | undefined {
   const parts = spellings.map((spelling) => spelling.exec(text)?.groups).find(Boolean);
   if (!parts) return undefined;
   const two = (digits: string | number = 0): string => String(digits).padStart(2, '0');
-  const day = `${parts.year ?? REIWA_YEAR_ZERO + Number(parts.reiwa)}-${two(parts.month)}-${two(parts.day)}`;
+  const month = parts.monthName ? MONTHS.indexOf(parts.monthName.toLowerCase()) + 1 : parts.month;
+  const day = `${parts.year ?? REIWA_YEAR_ZERO + Number(parts.reiwa)}-${two(month)}-${two(parts.day)}`;
   const hour = parts.half
     ? (Number(parts.hour) % 12) + (parts.half.toUpperCase() === 'P' ? 12 : 0)
     : parts.hour;
@@ -74,7 +79,7 @@ function cellOf<Value>(
     });
 }
 
-/** A day or time as spreadsheets spell it, in Japan time unless it gives an offset. The year must come first. */
+/** A day or time as spreadsheets spell it, in Japan time unless it gives an offset. In figures, the year must come first. */
 export const timeCell = cellOf(readTime, (cell) => ({
   ja: `「${cell}」を日付として読めません。2027/1/6 や 2027/1/6 14:20 のように年から書いてください。`,
   en: `"${cell}" cannot be read as a date. Write the year first, as in 2027/1/6 or 2027/1/6 14:20.`,

@@ -37,6 +37,8 @@ const SLICE_LENGTH = 128 * 1024;
 
 const unreadable = (wording: Wording): Problem => problem(400, 'unreadable_file', wording)();
 
+const emptyFile = (): Problem => unreadable({ ja: 'ファイルが空です。', en: 'The file is empty.' });
+
 const plainHeading = (heading: string): string =>
   heading
     .normalize('NFKC')
@@ -92,7 +94,7 @@ function findLayout<Format extends TableFormat<string>>(
     const positions = Object.entries(format.headerless?.positions ?? {}) as [string, number][];
     if (first) return { format, delimiter: first.delimiter, firstDataRow: 1, width: Infinity, positions };
   }
-  if (!best) throw unreadable({ ja: 'ファイルが空です。', en: 'The file is empty.' });
+  if (!best) throw emptyFile();
   const names = best.missing.map((column) => best.format.headings[column]?.[0]).join(', ');
   throw unreadable({
     ja: `見出し行に必要な列がありません: ${names}。CSV 形式で保存されているかも確認してください。`,
@@ -133,20 +135,21 @@ export async function readTable<Format extends TableFormat<string>>(
   formats: readonly Format[],
   maxRows: number,
 ): Promise<{ format: Format; rows: TableRow<keyof Format['headings'] & string>[] }> {
+  if (file.length === 0) throw emptyFile();
   const encoding = Encoding.detect(file, ['UTF16', 'UTF8', 'SJIS']);
-  if (!encoding && file.length > 0) {
+  if (!encoding) {
     throw unreadable({
       ja: 'ファイルを文字として読めません。UTF-8 か Shift_JIS の CSV で保存してください。',
       en: 'The file cannot be read as text. Save it as CSV, in UTF-8 or Shift_JIS.',
     });
   }
-  const top = withPlainNewlines(iconv.decode(file.subarray(0, SLICE_LENGTH), encoding || 'UTF8'));
+  const top = withPlainNewlines(iconv.decode(file.subarray(0, SLICE_LENGTH), encoding));
   const { format, delimiter, firstDataRow, width, positions } = findLayout(top, formats);
 
   const rows: TableRow<string>[] = [];
   let row = 0;
   await new Promise<void>((resolve, reject) => {
-    const source = Readable.from(slicesOf(file, encoding || 'UTF8'));
+    const source = Readable.from(slicesOf(file, encoding));
     const refuse = (parser: Papa.Parser, wording: Wording): void => {
       reject(unreadable(wording));
       parser.abort();
