@@ -1,10 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { pictureSizes, type PictureSize } from '@hometown-tax/contract';
 import type { Sharp } from 'sharp';
 import { problem } from './problems';
+import { writeDurably } from './writeDurably';
 
 export interface PictureStore {
   /** Stores an upload at every size. Its id comes from its content, so what a path serves never changes. */
@@ -42,19 +43,14 @@ async function resized(bytes: Buffer, size: PictureSize): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Renamed into place, so that another process never serves half a file. */
-async function store(file: string, content: Buffer): Promise<void> {
-  const draft = `${file}.${randomUUID()}`;
-  await mkdir(dirname(file), { recursive: true });
-  await writeFile(draft, content, { flush: true });
-  await rename(draft, file);
-}
-
 export function openPictureStore(dataDir: string): PictureStore {
   const fileOf = (id: string, size: PictureSize): string =>
     join(dataDir, 'pictures', id.slice(0, 2), `${id}-${size}.webp`);
   const put: PictureStore['put'] = async (id, size, original) =>
-    store(fileOf(id, size), await resized(original, size).catch(() => Promise.reject(unreadablePicture())));
+    writeDurably(
+      fileOf(id, size),
+      await resized(original, size).catch(() => Promise.reject(unreadablePicture())),
+    );
   return {
     put,
     async add(upload) {

@@ -35,6 +35,16 @@ test.each([
   expect([reply.statusCode, Object.keys(reply.json().error)]).toEqual([status, ['code', 'message']]);
 });
 
+test.each([
+  ['en-GB', 'We could not find that.'],
+  ['fr, ja;q=0.2, en;q=0.9', 'We could not find that.'],
+  ['en;q=0, *', 'お探しの情報は見つかりませんでした。'],
+  ['fr', 'お探しの情報は見つかりませんでした。'],
+])('Accept-Language: %s chooses the sentence', async (wanted, message) => {
+  const reply = await server.app.inject({ url: '/nowhere', headers: { 'accept-language': wanted } });
+  expect(reply.json().error.message).toBe(message);
+});
+
 test('a page value that we did not make is refused by name', async () => {
   expect(await server.operator.refusal(listAuditLog, { query: { page: '2' } })).toMatchObject({
     status: 400,

@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Settings } from '../settings';
+import { writeDurably } from '../writeDurably';
 import { newMasterKey } from './keyring';
 
 /** Where demo mode keeps its master keys when MASTER_KEYS is not set: one a line, newest first. */
@@ -15,9 +16,6 @@ export async function readMasterKeys(settings: Settings): Promise<string[]> {
 
 export async function addGeneratedMasterKey(settings: Settings): Promise<string[]> {
   const keys = [newMasterKey(), ...(await readMasterKeys(settings))];
-  const file = keyFileOf(settings);
-  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
-  await writeFile(`${file}.new`, `${keys.join('\n')}\n`, { mode: 0o600, flush: true });
-  await rename(`${file}.new`, file);
+  await writeDurably(keyFileOf(settings), `${keys.join('\n')}\n`);
   return keys;
 }

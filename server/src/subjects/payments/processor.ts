@@ -1,7 +1,6 @@
+import pTimeout from 'p-timeout';
 import type { CardProcessor } from '../../platform/cards/cardProcessor';
 import type { Services } from '../../platform/services';
-
-class ProcessorTimeout extends Error {}
 
 type Question<Answer> = (processor: CardProcessor) => Promise<Answer>;
 
@@ -11,15 +10,7 @@ export async function callProcessor<Answer>(
   timeoutMs: number,
   question: Question<Answer>,
 ): Promise<Answer> {
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_, reject) => {
-    timer = setTimeout(() => reject(new ProcessorTimeout()), timeoutMs);
-  });
-  try {
-    return await Promise.race([question(services.processor), timeout]);
-  } finally {
-    clearTimeout(timer);
-  }
+  return pTimeout(Promise.resolve(question(services.processor)), { milliseconds: timeoutMs });
 }
 
 /** As `callProcessor`, but undefined when it fails or is too slow, which says nothing about the charge. */

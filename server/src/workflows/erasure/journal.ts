@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../../platform/settings';
+import { writeDurably } from '../../platform/writeDurably';
 import type { DeletionRequest } from './tables';
 
 // The record of deletions that restoring a database backup cannot take back. Each event is one file named
@@ -29,12 +29,7 @@ export async function note(
   event: JournalEvent,
   content: Uint8Array = new Uint8Array(),
 ): Promise<void> {
-  await mkdir(folderOf(settings), { recursive: true, mode: 0o700 });
-  const draft = join(folderOf(settings), `${randomUUID()}.draft`);
-  await writeFile(draft, content, { flush: true });
-  await rename(draft, fileOf(settings, request, event));
-  const folder = await open(folderOf(settings));
-  await folder.sync().finally(() => folder.close());
+  await writeDurably(fileOf(settings, request, event), content);
 }
 
 export const isNoted = (settings: Settings, request: DeletionRequest, event: JournalEvent): boolean =>
