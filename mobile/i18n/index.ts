@@ -10,7 +10,8 @@ import {
 } from '@hometown-tax/contract';
 import { getLocales } from 'expo-localization';
 import { createInstance, type ResourceLanguage } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { areas } from './areas';
 
 const resourcesIn = (language: Language): ResourceLanguage =>
@@ -33,7 +34,13 @@ void i18n.use(initReactI18next).init({
 
 export const currentLanguage = (): Language => i18n.language as Language;
 
-export const useLanguage = (): Language => useTranslation().i18n.language as Language;
+function followLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+/** Far lighter than `useTranslation`, which matters in a list's rows. */
+export const useLanguage = (): Language => useSyncExternalStore(followLanguage, currentLanguage);
 
 export interface Formats {
   language: Language;

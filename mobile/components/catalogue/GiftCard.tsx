@@ -53,30 +53,32 @@ const PictureLabels = memo(function PictureLabels({ availability, demo }: Labels
 export const GiftCard = memo(function GiftCard({ gift, tile, corner }: GiftCardProps): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
+  const words = (
+    <>
+      <Text variant="caption" tone="muted" numberOfLines={tile ? 1 : 2} className={tile ? 'pt-2' : ''}>
+        {municipalityLabel(gift.municipality, format.language)}
+      </Text>
+      {/* Room for two lines gives most tiles one height, which spares the grid a second layout. */}
+      <Text variant="small" numberOfLines={3} className={tile ? 'min-h-10 grow' : 'grow'}>
+        {gift.title}
+      </Text>
+      <Text variant="heading">{format.yen(gift.donationAmount)}</Text>
+      <GiftRating gift={gift} />
+    </>
+  );
+  // Each view is redrawn whenever the list recycles the card, so a tile has none that only groups.
   return (
     <Pressable
       role="button"
       testID="gift-card"
       onPress={() => navigation.push('GiftDetail', { giftId: gift.id })}
-      className={`active:opacity-70 ${tile ? 'flex-1 gap-2 px-1.5 pb-5' : 'flex-row gap-3 border-b border-line py-3'}`}
+      className={`active:opacity-70 ${tile ? 'flex-1 px-1.5 pb-5' : 'flex-row items-start gap-3 border-b border-line py-3'}`}
     >
-      <View>
-        <GiftPicture path={gift.images[0]} size={tile ? undefined : CARD_PICTURE_SIZE}>
-          <PictureLabels availability={gift.availability} demo={gift.demo} />
-        </GiftPicture>
+      <GiftPicture path={gift.images[0]} size={tile ? undefined : CARD_PICTURE_SIZE}>
+        <PictureLabels availability={gift.availability} demo={gift.demo} />
         {corner}
-      </View>
-      <View className={tile ? 'grow' : 'flex-1'}>
-        <Text variant="caption" tone="muted" numberOfLines={tile ? 1 : 2}>
-          {municipalityLabel(gift.municipality, format.language)}
-        </Text>
-        {/* Room for two lines gives most tiles one height, which spares the grid a second layout. */}
-        <Text variant="small" numberOfLines={3} className={tile ? 'min-h-10 grow' : 'grow'}>
-          {gift.title}
-        </Text>
-        <Text variant="heading">{format.yen(gift.donationAmount)}</Text>
-        <GiftRating gift={gift} />
-      </View>
+      </GiftPicture>
+      {tile ? words : <View className="flex-1 self-stretch">{words}</View>}
     </Pressable>
   );
 });
