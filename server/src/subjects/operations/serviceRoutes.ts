@@ -1,6 +1,6 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { getHealth, getService, listFailingJobs, retryJob } from '@hometown-tax/contract';
 import { and, eq, isNotNull } from 'drizzle-orm';
-import pTimeout from 'p-timeout';
 import { handle, type Route } from '../../platform/http';
 import { newestFirst, pageOf } from '../../platform/paging';
 import { found, unavailable } from '../../platform/problems';
@@ -10,11 +10,9 @@ const HEALTH_WAIT_MS = 3000;
 
 export const serviceRoutes: Route[] = [
   handle(getHealth, async ({ services }) => {
-    await pTimeout(services.db.driverQuery({ text: 'select 1' }), { milliseconds: HEALTH_WAIT_MS }).catch(
-      () => {
-        throw unavailable({ retryAfterSeconds: 2 });
-      },
-    );
+    const answered = services.db.driverQuery({ text: 'select 1' }).catch(() => undefined);
+    if (!(await Promise.race([answered, delay(HEALTH_WAIT_MS, undefined, { ref: false })])))
+      throw unavailable({ retryAfterSeconds: 2 });
     return { status: 'ok' as const };
   }),
 
