@@ -17,12 +17,10 @@ export const visitApp = (site: Site, { donor, ...visit }: AppVisit) =>
     ...visit,
   });
 
-export const visitConsole = (site: Site, { operator, ...visit }: ConsoleVisit) =>
-  site.open(
-    '/console/',
-    operator ? { 'sessionStorage/console.session': JSON.stringify(operator.session) } : {},
-    {
-      viewport: desk,
-      ...visit,
-    },
-  );
+export async function visitConsole(site: Site, { operator, ...visit }: ConsoleVisit) {
+  const stored = operator ? { 'sessionStorage/console.session': JSON.stringify(operator.session) } : {};
+  const page = await site.open('/console/', stored, { viewport: desk, ...visit });
+  // The first page takes the focus as it appears, which would swallow a key pressed before.
+  await page.getByRole('heading', { level: 1 }).waitFor();
+  return page;
+}
