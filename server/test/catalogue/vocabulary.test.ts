@@ -40,6 +40,13 @@ test.each([
   expect(finds(q, { title, category })).toBe(found);
 });
 
+test('仙台牛タン is beef tongue from Sendai, and not Sendai beef', () => {
+  const tongue = { title: '仙台牛タン 厚切り', category: 'meat' };
+  const keywords = ['仙台牛タン', '牛タン', '仙台', '牛肉', '仙台牛', '和牛'];
+  expect(keywords.filter((q) => finds(q, tongue))).toEqual(['仙台牛タン', '牛タン', '仙台', '牛肉']);
+  expect(finds('仙台牛タン', { title: '仙台名物 牛たん', category: 'meat' })).toBe(true);
+});
+
 test('every municipality finds its gifts by its name, alone or after its prefecture', () => {
   const gift = { title: '品', category: 'other' };
   const misses = municipalityPlaces.flatMap((place) =>

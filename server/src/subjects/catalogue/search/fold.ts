@@ -35,6 +35,8 @@ export function fold(text: string): string {
       .replace(/(?<=\d)ぐらむ/g, 'g')
       // 東京都 holds 京都, so Tokyo goes without its suffix.
       .replaceAll('東京都', '東京')
+      // 仙台牛タン is the city's dish, and seldom from 仙台牛.
+      .replaceAll('仙台牛たん', '仙台 牛たん')
       .replace(/(?:[\s\p{Ps}\p{Pe}\p{Pi}\p{Pf}\p{Pd}\p{Cc}\p{Cf}・、。,!?/|:;"★☆]|\.(?!\d))+/gu, ' ')
       .trim()
   );
