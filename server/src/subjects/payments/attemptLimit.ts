@@ -17,10 +17,12 @@ export const limitReachedSince = sql`(
   paymentAttempts.createdAt,
 );
 
-export const windowStartAt = (now: Date): string => new Date(now.getTime() - WINDOW_MS).toISOString();
+/** Null with the limits off, so that no attempt counts. */
+export const windowStartOf = ({ settings, clock }: Services): string | null =>
+  settings.RATE_LIMITS ? new Date(clock.now().getTime() - WINDOW_MS).toISOString() : null;
 
-export function refusePastLimit({ settings, clock }: Services, reachedSince: Date | null): void {
-  if (!reachedSince || !settings.RATE_LIMITS) return;
+export function refusePastLimit({ clock }: Services, reachedSince: Date | null): void {
+  if (!reachedSince) return;
   const waitMs = reachedSince.getTime() + WINDOW_MS - clock.now().getTime();
   throw tooManyAttempts({ retryAfterSeconds: Math.max(1, Math.ceil(waitMs / 1000)) });
 }

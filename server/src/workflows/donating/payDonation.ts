@@ -3,11 +3,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import { statement } from '../../platform/database';
 import { found, problem } from '../../platform/problems';
 import type { Services } from '../../platform/services';
-import { municipalities } from '../../subjects/catalogue/tables';
-import { toItsMunicipality } from '../../subjects/donations/records';
 import { donations } from '../../subjects/donations/tables';
 import { isOverdue } from '../../subjects/donations/timeLimit';
-import { limitReachedSince, refusePastLimit, windowStartAt } from '../../subjects/payments/attemptLimit';
+import { limitReachedSince, refusePastLimit, windowStartOf } from '../../subjects/payments/attemptLimit';
 import { type Attempt, openAttemptOf, toOpenAttempt } from '../../subjects/payments/attempts';
 import { isInFlight } from '../../subjects/payments/attemptStates';
 import {
@@ -18,10 +16,11 @@ import {
   untilDecided,
 } from '../../subjects/payments/idempotency';
 import { idempotencyRecords, paymentAttempts } from '../../subjects/payments/tables';
-import { chargeCard, currentReply, type Payment } from './chargeCard';
+import { chargeCard, currentReply } from './chargeCard';
 import { expireDonation } from './deadlines';
 import type { DonationReply, Reader } from './donationReply';
 import { resolveAttempt } from './settleAttempt';
+import type { Payment } from './startAttempt';
 
 const value = sql.placeholder;
 
@@ -43,14 +42,7 @@ const closed = problem(409, 'donation_cancelled', {
 const readFacts = statement((db) =>
   db
     .select({
-      donation: {
-        id: donations.id,
-        state: donations.state,
-        receiptNo: donations.receiptNo,
-        amount: donations.amount,
-        payBy: donations.payBy,
-        municipalityCode: municipalities.code,
-      },
+      donation: { state: donations.state, payBy: donations.payBy },
       openAttempt: paymentAttempts,
       record: idempotencyRecords,
       limitReachedSince,
@@ -58,7 +50,6 @@ const readFacts = statement((db) =>
         select from payment_attempts where id = idempotency_records.attempt_id and status = 'voided')`,
     })
     .from(donations)
-    .innerJoin(municipalities, toItsMunicipality)
     .leftJoin(paymentAttempts, toOpenAttempt)
     .leftJoin(idempotencyRecords, toRecordOfKey)
     .where(and(eq(donations.id, value('donationId')), eq(donations.userId, value('userId')))),
@@ -78,9 +69,10 @@ async function awaitAttempt(
   return currentReply(services, payment);
 }
 
-async function tryToPay(services: Services, payment: Payment): Promise<DonationReply | undefined> {
+/** Answers for whatever kept an attempt from starting. Undefined once that is out of the way. */
+async function meetObstacle(services: Services, payment: Payment): Promise<DonationReply | undefined> {
   const { donor, donationId, key } = payment;
-  const windowStart = windowStartAt(services.clock.now());
+  const windowStart = windowStartOf(services);
   const facts = found(
     (await readFacts(services.db, { donationId, userId: donor.id, windowStart, ...key }))[0],
   );
@@ -95,10 +87,7 @@ async function tryToPay(services: Services, payment: Payment): Promise<DonationR
     return awaitAttempt(services, payment, openAttempt, record !== null);
   } else if (record) return currentReply(services, payment);
   else if (isOverdue(donation, services.clock.now())) await expireDonation(services, donationId);
-  else {
-    refusePastLimit(services, facts.limitReachedSince);
-    return chargeCard(services, payment, donation);
-  }
+  else refusePastLimit(services, facts.limitReachedSince);
   return undefined;
 }
 
@@ -109,5 +98,5 @@ export function payForDonation(
 ): Promise<DonationReply> {
   if (card && !services.cardFields.accepted) throw tokensOnly({ field: 'card' });
   const payment = { source: card ? { card } : { token }, acknowledged: acknowledgedWarnings, ...call };
-  return untilDecided(() => tryToPay(services, payment));
+  return untilDecided(async () => (await chargeCard(services, payment)) ?? meetObstacle(services, payment));
 }
