@@ -78,6 +78,8 @@ function valuesOf(query: GiftQuery, now: Date, size: number): SearchValues {
     unsoldScore: unsoldAfter.score,
     unsoldId: unsoldAfter.id,
     size,
+    // One municipality's gifts are too thinly spread for a walk to fill a page.
+    walks: !query.municipalityCode,
     ...testsOf(demandsOfQuery(query)),
   };
 }

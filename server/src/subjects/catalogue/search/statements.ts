@@ -32,6 +32,7 @@ const parameterTypes = {
   unsoldScore: 'float8',
   unsoldId: 'uuid',
   size: 'int',
+  walks: 'boolean',
 };
 export type SearchValues = Record<keyof typeof parameterTypes, unknown>;
 
@@ -111,7 +112,7 @@ function searchStatement(sort: GiftSort): SQL {
     with given as materialized (select ${parameters}),
     walked as materialized (
       select sales, score, gift_id from (${ranked ? rankingWalk : catalogueWalk}) walk
-      where ${matches} ${ranked ? notPassed : sql``} limit ${given('size')}
+      where ${given('walks')} and ${matches} ${ranked ? notPassed : sql``} limit ${given('size')}
     ),
     outcome as materialized (select count(*) = ${given('size')} as is_full from walked)
     select sales, score, card.*
