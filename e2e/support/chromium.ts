@@ -19,9 +19,10 @@ export function ensureChromium() {
   }
 }
 
-/** A browser that accepts this one key beside the usual authorities, and still refuses any other. */
-export const launchTrusting = (publicKeyHash: string) =>
-  chromium.launch({
-    executablePath: chromiumPath(),
-    args: [`--ignore-certificate-errors-spki-list=${publicKeyHash}`, '--disable-quic'],
-  });
+/** Launch options for a browser that accepts this one key beside the usual authorities, and still refuses any other. */
+export const trusting = (publicKeyHash: string) => ({
+  executablePath: chromiumPath(),
+  args: [`--ignore-certificate-errors-spki-list=${publicKeyHash}`, '--disable-quic'],
+});
+
+export const launchTrusting = (publicKeyHash: string) => chromium.launch(trusting(publicKeyHash));
