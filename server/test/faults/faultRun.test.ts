@@ -42,6 +42,7 @@ test.runIf(onPostgres)(
 
     let done = 0;
     const faults = { killServer: 0, crashDatabase: 0 };
+    const clockJumps = [];
     async function breakThings() {
       for (let round = 1; round <= 2 || done < OPERATIONS; round++) {
         for (const due = done + random.below(OPERATIONS_PER_FAULT); done < Math.min(due, OPERATIONS);)
@@ -50,7 +51,8 @@ test.runIf(onPostgres)(
         await world[fault]();
         faults[fault]++;
         expect(await stockTotals(world).catch(() => stockTotals(world))).toEqual(stock);
-        await advanceClock(random.below(25 * MINUTE_MS));
+        // The reply comes once the server has caught up, and the next fault should strike while it is at that.
+        clockJumps.push(advanceClock(random.below(25 * MINUTE_MS)));
       }
     }
     async function keepActing() {
@@ -59,6 +61,7 @@ test.runIf(onPostgres)(
     await Promise.all([breakThings(), ...Array.from({ length: AT_ONCE }, keepActing)]);
 
     await world.calmProcessor();
+    await Promise.all(clockJumps);
     // Longer than the processor holds a request back.
     await delay(2000);
     await vi.waitFor(
